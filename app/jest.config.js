@@ -1,0 +1,37 @@
+const { transform } = require('jest-expo/ios/jest-preset');
+
+const shipsAsEsm = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify',
+  '@hookform',
+  '@noble',
+  '@scure',
+  'age-encryption',
+  'lucide-react-native',
+  'mobx',
+  'modern-tar',
+  'p-limit',
+  'react-error-boundary',
+  'yocto-queue',
+];
+
+module.exports = {
+  preset: 'jest-expo/ios',
+  passWithNoTests: false,
+  testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+  testTimeout: 60_000,
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.js', '<rootDir>/test/setup/phoneRuntime.js'],
+  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${shipsAsEsm.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};

@@ -1,0 +1,1 @@
+module.exports = require('@photo-organizer/app/metro.config');
