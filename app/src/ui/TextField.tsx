@@ -1,0 +1,67 @@
+import { useId, useState, type ComponentProps } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { MAX_TEXT_SCALE, Text, textStyle } from './Text';
+import { measure, radius, space, useColors, useIsDark } from './theme';
+
+export interface TextFieldProps extends ComponentProps<typeof TextInput> {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export function TextField({ label, hint, error, onBlur, style, ...props }: TextFieldProps) {
+  const colors = useColors();
+  const isDark = useIsDark();
+  const [focused, setFocused] = useState(false);
+  const messageId = useId();
+  const message = error ?? hint;
+  const edge = error ? colors.danger : focused ? colors.link : colors.outline;
+  return (
+    <View style={styles.field}>
+      <Text variant="label" tone="secondary" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        aria-describedby={message ? messageId : undefined}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        placeholderTextColor={colors.secondary}
+        onFocus={() => setFocused(true)}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          textStyle('body'),
+          { color: colors.text, borderColor: edge, outlineColor: edge, outlineWidth: focused ? 1 : 0 },
+          style,
+        ]}
+        {...props}
+      />
+      {message && (
+        <Text
+          id={messageId}
+          role={error ? 'alert' : undefined}
+          variant="caption"
+          tone={error ? 'danger' : 'secondary'}
+        >
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: {
+    minHeight: measure.button,
+    padding: space.md,
+    borderWidth: 1,
+    borderRadius: radius.md,
+    outlineStyle: 'solid',
+  },
+});
