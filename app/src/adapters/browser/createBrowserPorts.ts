@@ -1,0 +1,31 @@
+import type { DevicePorts } from '../../ports/Ports';
+import { commonPorts } from '../shared/commonPorts';
+import { browserKeys } from './browserKeys';
+import { createBrowserCamera } from './camera/createBrowserCamera';
+import { createBrowserDeviceLock } from './createBrowserDeviceLock';
+import { createBrowserPickers } from './createBrowserPickers';
+import { createBrowserShare } from './createBrowserShare';
+import { createBrowserSql } from './createBrowserSql';
+import { createBrowserCryptography } from './cryptography/createBrowserCryptography';
+import { createBrowserFiles } from './files/createBrowserFiles';
+import { createBrowserImages } from './images/createBrowserImages';
+import { loadReportFont } from './loadReportFont';
+import { regionCurrency } from './regionCurrency';
+
+export function createBrowserPorts(): DevicePorts {
+  const files = createBrowserFiles();
+  return {
+    ...commonPorts,
+    regionCurrency,
+    loadReportFont,
+    files,
+    sql: createBrowserSql(files),
+    images: createBrowserImages(),
+    camera: createBrowserCamera(navigator.mediaDevices, files),
+    deviceLock: createBrowserDeviceLock(files),
+    keys: browserKeys,
+    share: createBrowserShare(files),
+    pickers: createBrowserPickers(files),
+    cryptography: createBrowserCryptography(),
+  };
+}

@@ -1,0 +1,2 @@
+import type { Cryptography } from '../../../ports/Cryptography';
+export const createBrowserCryptography = () => ({}) as Cryptography;

@@ -1,0 +1,67 @@
+// The origin-private file system by path. Writing works only in a worker.
+import { DiskFullError } from '../../../domain/errors';
+
+export async function folderAt(path: string, create = false): Promise<FileSystemDirectoryHandle> {
+  let folder = await navigator.storage.getDirectory();
+  for (const name of path.split('/').filter(Boolean))
+    folder = await folder.getDirectoryHandle(name, { create });
+  return folder;
+}
+
+export async function locate(path: string, create = false) {
+  const slash = path.lastIndexOf('/') + 1;
+  return { folder: await folderAt(path.slice(0, slash), create), name: path.slice(slash) };
+}
+
+export async function handleAt(path: string, create = false): Promise<FileSystemFileHandle> {
+  const { folder, name } = await locate(path, create);
+  return folder.getFileHandle(name, { create });
+}
+
+export async function readFile(path: string): Promise<File> {
+  return (await handleAt(path)).getFile();
+}
+
+export function nullIfMissing(failure: unknown): null {
+  if (failure instanceof DOMException && ['NotFoundError', 'TypeMismatchError'].includes(failure.name))
+    return null;
+  throw failure;
+}
+
+export async function needingSpace<T>(write: () => T | Promise<T>): Promise<T> {
+  try {
+    return await write();
+  } catch (cause) {
+    throw cause instanceof DOMException && cause.name === 'QuotaExceededError'
+      ? new DiskFullError({ cause })
+      : cause;
+  }
+}
+
+/** Unlike `createWritable`, this writes in place, so a crash keeps what was written. */
+export async function openWriter(path: string) {
+  const access = await needingSpace(async () => (await handleAt(path, true)).createSyncAccessHandle());
+  if (access.getSize() > 0) access.truncate(0);
+  return {
+    write: (bytes: Uint8Array) =>
+      needingSpace(() => {
+        if (access.write(bytes) !== bytes.length) throw new DiskFullError();
+      }),
+    close() {
+      try {
+        access.flush();
+      } finally {
+        access.close();
+      }
+    },
+  };
+}
+
+export async function writeFile(path: string, ...parts: Uint8Array[]): Promise<void> {
+  const writer = await openWriter(path);
+  try {
+    for (const part of parts) await writer.write(part);
+  } finally {
+    writer.close();
+  }
+}

@@ -1,0 +1,1 @@
+export const loadReportFont = () => Promise.resolve(new Uint8Array());

@@ -1,0 +1,2 @@
+import type { DevicePorts } from '../../ports/Ports';
+export const createPhonePorts = () => ({}) as DevicePorts;

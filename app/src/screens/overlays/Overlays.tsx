@@ -1,0 +1,39 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { useStores } from '../../stores/useStores';
+import { Icon } from '../../ui/Icon';
+import { useColors } from '../../ui/theme';
+import { DialogView } from './DialogView';
+import { JobCards } from './JobCards';
+import { Toasts } from './Toasts';
+
+/** What lies above every screen and sheet. */
+export const Overlays = observer(function Overlays() {
+  const { dialogs, locks } = useStores();
+  const colors = useColors();
+  const [dialog] = dialogs.waiting;
+  if (locks.covered) {
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label="Locked content is hidden"
+        style={[styles.cover, { backgroundColor: colors.page }]}
+      >
+        <Icon glyph={Lock} size={48} tone="secondary" />
+      </View>
+    );
+  }
+  return (
+    <>
+      <JobCards />
+      <Toasts />
+      {dialog && <DialogView key={dialog.id} dialog={dialog} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  cover: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,1 @@
+export const DropZone: (props: { projectId: string }) => null = () => null;

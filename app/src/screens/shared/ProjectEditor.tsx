@@ -1,0 +1,101 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import Lock from 'lucide-react-native/icons/lock';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import * as v from 'valibot';
+import { leastUsedColor, type Project } from '../../domain/project';
+import { projectNameSchema } from '../../domain/projectName';
+import { useStores } from '../../stores/useStores';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { FormField } from '../../ui/FormField';
+import { Section } from '../../ui/Section';
+import { Sheet } from '../../ui/Sheet';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { ColorPicker } from './ColorPicker';
+import { useDiscardGuard } from './useDiscardGuard';
+
+const LOCK_EXPLAINED = "Opening it will ask for this device's face, fingerprint or passcode.";
+const LOCK_UNAVAILABLE = 'To lock a project, first set up a screen lock on this device.';
+
+interface Props {
+  /** Without one, the editor makes a new project. */
+  project?: Project;
+  onCreated?: (project: Project) => void;
+  onClose: () => void;
+}
+
+export const ProjectEditor = observer(function ProjectEditor({ project, onCreated, onClose }: Props) {
+  const { notices, ports, projects } = useStores();
+  const [canLock, setCanLock] = useState(true);
+  useEffect(() => notices.watch(ports.deviceLock.isAvailable().then(setCanLock)), [notices, ports]);
+
+  const takenNames = projects.all.filter(({ id }) => id !== project?.id).map(({ name }) => name);
+  const { name = '', color = leastUsedColor(projects.all), locked = false } = project ?? {};
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: { name, color, locked },
+    resolver: valibotResolver(
+      v.object({ name: projectNameSchema(takenNames), color: v.string(), locked: v.boolean() }),
+    ),
+  });
+  const dismiss = useDiscardGuard(formState.isDirty, onClose);
+
+  const submit = handleSubmit(async (draft) => {
+    if (project) {
+      if (await projects.update(project, draft)) onClose();
+      return;
+    }
+    const created = await projects.create(draft);
+    onClose();
+    onCreated?.(created);
+  });
+  const save = () => {
+    if (!formState.isSubmitting) notices.watch(submit(), "Couldn't save; try again");
+  };
+
+  return (
+    <Sheet
+      title={project ? 'Edit project' : 'New project'}
+      onClose={dismiss}
+      actions={
+        <ButtonRow>
+          <Button kind="plain" label="Cancel" onPress={onClose} />
+          <Button label="Save" busy={formState.isSubmitting} onPress={save} />
+        </ButtonRow>
+      }
+    >
+      <FormField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="A job, a room, receipts…"
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="off"
+        enterKeyHint="done"
+        onSubmitEditing={save}
+      />
+      <Controller
+        control={control}
+        name="color"
+        render={({ field }) => <ColorPicker value={field.value} onChange={field.onChange} />}
+      />
+      <Section footnote={canLock ? LOCK_EXPLAINED : LOCK_UNAVAILABLE}>
+        <Controller
+          control={control}
+          name="locked"
+          render={({ field }) => (
+            <SwitchRow
+              label="Lock project"
+              glyph={Lock}
+              disabled={!canLock}
+              on={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Section>
+    </Sheet>
+  );
+});

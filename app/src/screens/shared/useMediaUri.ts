@@ -1,0 +1,31 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { shownFile, type MediaItem } from '../../domain/media';
+import { useStores } from '../../stores/useStores';
+
+type MediaFile = 'thumbnail' | 'shown' | 'original';
+
+function pathOf(item: MediaItem, file: MediaFile): string {
+  return { thumbnail: item.thumbPath, shown: shownFile(item).filePath, original: item.filePath }[file];
+}
+
+/** An address for one of an item's files: undefined while it loads, null if it cannot be had. */
+export function useMediaUri(item: MediaItem | null | undefined, file: MediaFile): string | null | undefined {
+  const { library } = useStores();
+  const path = item ? pathOf(item, file) : null;
+  const [loaded, setLoaded] = useState<{ path: string; uri: string | null }>();
+  const load = useEffectEvent(async () => (item ? library.items.url(item, file) : null));
+
+  useEffect(() => {
+    if (!path) return;
+    let wanted = true;
+    const loading = load().catch(() => null);
+    void loading.then((url) => wanted && setLoaded({ path, uri: url?.uri ?? null }));
+    return () => {
+      wanted = false;
+      setLoaded(undefined);
+      void loading.then((url) => url?.release());
+    };
+  }, [path]);
+
+  return loaded?.path === path ? loaded.uri : undefined;
+}

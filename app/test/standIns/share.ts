@@ -1,0 +1,2 @@
+export const standInShare = () => ({});
+export const loadReportFont = async () => new Uint8Array();

@@ -1,0 +1,29 @@
+import { test as base, expect } from '@playwright/test';
+import { AppPage } from './AppPage';
+import { serve } from './serve';
+
+export { expect };
+
+export const test = base.extend({
+  /** `app` is the production build, and `dev` the one with stand-ins. */
+  build: ['app', { option: true }],
+  /** Matches the console lines that a test provokes on purpose. */
+  expectedConsole: [/$^/, { option: true }],
+
+  async baseURL({ build }, provide) {
+    const site = await serve(build);
+    await provide(site.url);
+    site.close();
+  },
+
+  /** The app, open on Projects. Any other warning or error in its console fails the test. */
+  async app({ page, expectedConsole }, provide) {
+    const complaints = [];
+    page.on('pageerror', (error) => complaints.push(error.stack ?? error.message));
+    page.on('console', (line) => ['warning', 'error'].includes(line.type()) && complaints.push(line.text()));
+    const app = new AppPage(page);
+    await app.open();
+    await provide(app);
+    expect(complaints.filter((line) => !expectedConsole.test(line))).toEqual([]);
+  },
+});
