@@ -1,5 +1,13 @@
 const { transform } = require('jest-expo/ios/jest-preset');
 
+// Metro handles import() itself, so Expo's preset leaves it in place. Jest needs a require().
+const SCRIPTS = '\\.[jt]sx?$';
+const [babelJest, babelOptions] = transform[SCRIPTS];
+const babel = [
+  babelJest,
+  { ...babelOptions, plugins: [require.resolve('@babel/plugin-transform-dynamic-import')] },
+];
+
 const shipsAsEsm = [
   'react-native',
   '@react-native',
@@ -26,9 +34,9 @@ module.exports = {
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.js', '<rootDir>/test/setup/phoneRuntime.js'],
-  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+  transform: { [SCRIPTS]: babel, '\\.mjs$': babel },
   transformIgnorePatterns: [
     `/node_modules/(?!(${shipsAsEsm.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
