@@ -34,7 +34,7 @@ module.exports = {
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.js', '<rootDir>/test/setup/phoneRuntime.js'],
   transform: { [SCRIPTS]: babel, '\\.mjs$': babel },
   transformIgnorePatterns: [
