@@ -1,0 +1,75 @@
+import { Platform } from 'react-native';
+import type {
+  CameraDevice,
+  CameraOrientation,
+  CameraPreviewOutput,
+  CameraSession as NativeSession,
+  PreviewView,
+} from 'react-native-vision-camera';
+import type { CameraSession, CameraSetup } from '../../../ports/Camera';
+import { abilitiesOf } from './abilities';
+import { createVideoOutput, startClip } from './clips';
+import { createControls } from './controls';
+import { createPhotoOutput, takeUltraHdr, takeUpright } from './photos';
+
+/** What the mounted preview lends to a running camera. */
+export interface Viewfinder {
+  output: CameraPreviewOutput;
+  view: () => PreviewView | null;
+  held: () => CameraOrientation;
+}
+
+/** Connects a camera to the viewfinder, and to the one output that its mode needs. */
+export async function connect(
+  native: NativeSession,
+  device: CameraDevice,
+  { setup, viewfinder, closed }: { setup: CameraSetup; viewfinder: Viewfinder; closed: AbortSignal },
+): Promise<CameraSession> {
+  const output = setup.mode === 'photo' ? createPhotoOutput(setup.hdr) : createVideoOutput(setup);
+  const wantsUltraHdr = setup.mode === 'photo' && setup.hdr && device.supportsPhotoHDR;
+  let isUltraHdr = false;
+
+  const [controller] = await native.configure(
+    [
+      {
+        input: device,
+        // The front camera shows a mirror, as people expect, and stores what is really there.
+        outputs: [
+          { output: viewfinder.output, mirrorMode: 'auto' },
+          { output, mirrorMode: 'off' },
+        ],
+        constraints: [
+          ...(wantsUltraHdr ? [{ photoHDR: true }] : []),
+          { resolutionBias: output },
+          { resolutionBias: viewfinder.output },
+        ],
+        initialZoom: 1,
+        initialExposureBias: 0,
+        // A constraint that cannot be met is dropped without a word.
+        onSessionConfigSelected: (config) => (isUltraHdr = wantsUltraHdr && config.isPhotoHDREnabled),
+      },
+    ],
+    { allowHapticsAndSystemSoundsPlayback: true },
+  );
+  if (!controller) throw new Error('The camera gave no controller');
+  // An iPhone's camera remembers a manual exposure from one session to the next.
+  if (device.supportsExposureLocking) await controller.resetFocus();
+
+  return {
+    abilities: abilitiesOf(device, controller),
+    ...createControls(controller, viewfinder.view, closed),
+
+    async takePhoto(request) {
+      if (!('capturePhoto' in output)) throw new Error('The camera is set up for video');
+      output.outputOrientation = viewfinder.held();
+      const size = await (isUltraHdr ? takeUltraHdr : takeUpright)(output, request);
+      return { ...size, hdr: Platform.OS === 'ios' ? setup.hdr : isUltraHdr };
+    },
+
+    async startRecording(request) {
+      if (!('createRecorder' in output)) throw new Error('The camera is set up for photos');
+      output.outputOrientation = viewfinder.held();
+      return { ...(await startClip(output, request)), hasAudio: setup.audio };
+    },
+  };
+}

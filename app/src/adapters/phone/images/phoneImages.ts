@@ -1,0 +1,50 @@
+import { SaveFormat } from 'expo-image-manipulator';
+import type { VideoThumbnail } from 'expo-video';
+import pLimit from 'p-limit';
+import { Image } from 'react-native';
+import type { Size } from '../../../domain/geometry';
+import { THUMBNAIL_QUALITY, thumbnailSize } from '../../../domain/media';
+import type { Images } from '../../../ports/Images';
+import { fileAt } from '../files/locations';
+import { phoneFiles } from '../files/phoneFiles';
+import { firstFrame } from './firstFrame';
+import type * as Painter from './skiaPainter';
+import { transcode, unreadable } from './systemCodec';
+
+// Importing Skia starts it, which no launch should wait for, and `measureText` cannot await `import()`.
+declare const require: (path: './skiaPainter') => typeof Painter;
+const painter = () => require('./skiaPainter');
+
+// A 12-megapixel drawing takes about 100 MB.
+const oneAtATime = pLimit(1);
+
+async function writeThumbnail(source: string | VideoThumbnail, size: Size, target: string): Promise<Size> {
+  const { width, height } = thumbnailSize(size);
+  const encoding = { format: SaveFormat.JPEG, compress: THUMBNAIL_QUALITY };
+  const thumbnail = await transcode(source, Math.max(width, height), encoding);
+  await phoneFiles.write(target, thumbnail.bytes);
+  // A HEIC states its rotation twice, so only the decoded pixels tell which way up its size is.
+  const isTurned = (thumbnail.width - thumbnail.height) * (size.width - size.height) < 0;
+  return isTurned ? { width: size.height, height: size.width } : { width: size.width, height: size.height };
+}
+
+export const phoneImages: Images = {
+  async thumbnail(source, kind, target) {
+    const { uri } = fileAt(source);
+    if (kind === 'video') {
+      const frame = await firstFrame(uri).catch(unreadable);
+      return writeThumbnail(frame, frame, target).finally(() => frame.release());
+    }
+    const size = await Image.getSize(uri).catch(unreadable);
+    // iOS gives no error for a file that is no picture, only a size of nothing.
+    return size.width > 0 ? writeThumbnail(uri, size, target) : unreadable(size);
+  },
+
+  paint: (drawing, { path, quality, thumbPath }) =>
+    oneAtATime(async () => {
+      await phoneFiles.write(path, await painter().paintJpeg(drawing, quality));
+      if (thumbPath) await writeThumbnail(fileAt(path).uri, drawing, thumbPath);
+    }),
+
+  measureText: (text) => painter().measureText(text),
+};

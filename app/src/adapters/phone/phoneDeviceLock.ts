@@ -1,0 +1,39 @@
+import { Image } from 'expo-image';
+import {
+  authenticateAsync,
+  cancelAuthenticate,
+  getEnrolledLevelAsync,
+  SecurityLevel,
+} from 'expo-local-authentication';
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { Platform } from 'react-native';
+import type { DeviceLock } from '../../ports/DeviceLock';
+
+const FULL_BLUR = 1;
+
+// Not `isEnrolledAsync`, which counts only faces and fingers. A passcode is enough.
+const isAvailable = async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
+
+export const phoneDeviceLock: DeviceLock = {
+  isAvailable,
+  enrol: async () => ((await isAvailable()) ? 'passed' : 'unavailable'),
+
+  async authenticate(reason) {
+    if (!(await isAvailable())) return 'unavailable';
+    // iOS replaces an open prompt by itself. Android refuses the new one.
+    if (Platform.OS === 'android') await cancelAuthenticate();
+    const { success } = await authenticateAsync({ promptMessage: reason });
+    return success ? 'passed' : 'cancelled';
+  },
+
+  async shieldScreen(on) {
+    if (Platform.OS === 'android') await (on ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+    else await (on ? enableAppSwitcherProtectionAsync(FULL_BLUR) : disableAppSwitcherProtectionAsync());
+    if (!on) await Image.clearMemoryCache();
+  },
+};
