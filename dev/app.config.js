@@ -6,6 +6,8 @@ const config = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../app/'));
 module.exports = {
   ...config,
   name: `${config.name} Dev`,
+  slug: `${config.slug}-dev`,
+  scheme: `${config.scheme}-dev`,
   ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
   android: { ...config.android, package: `${config.android.package}.dev` },
 };

@@ -52,9 +52,7 @@ export function copyTo(source: File, target: File): Promise<void> {
 
 /** Not expo-file-system's `delete`, which holds the JavaScript thread until a whole folder has gone. */
 export async function remove(entry: File | Directory): Promise<void> {
-  try {
-    await unlink(plainPath(entry));
-  } catch (failure) {
-    if (Paths.info(entry.uri).exists) throw failure;
-  }
+  // It rejects for a missing path, and on Android resolves for one that it could not remove.
+  const cause = await unlink(plainPath(entry)).catch((failure: unknown) => failure);
+  if (Paths.info(entry.uri).exists) throw new Error(`Could not remove ${entry.name}`, { cause });
 }

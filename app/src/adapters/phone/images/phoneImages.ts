@@ -17,6 +17,8 @@ const painter = () => require('./skiaPainter');
 
 // A 12-megapixel drawing takes about 100 MB.
 const oneAtATime = pLimit(1);
+// A phone has only a few hardware decoders, and fails when asked for more.
+const aFewAtATime = pLimit(3);
 
 async function writeThumbnail(source: string | VideoThumbnail, size: Size, target: string): Promise<Size> {
   const { width, height } = thumbnailSize(size);
@@ -28,17 +30,20 @@ async function writeThumbnail(source: string | VideoThumbnail, size: Size, targe
   return isTurned ? { width: size.height, height: size.width } : { width: size.width, height: size.height };
 }
 
+async function photoThumbnail(uri: string, target: string): Promise<Size> {
+  const size = await Image.getSize(uri).catch(unreadable);
+  // iOS gives no error for a file that is no picture, only a size of nothing.
+  return size.width > 0 ? writeThumbnail(uri, size, target) : unreadable(size);
+}
+
+async function videoThumbnail(uri: string, target: string): Promise<Size> {
+  const frame = await firstFrame(uri).catch(unreadable);
+  return writeThumbnail(frame, frame, target).finally(() => frame.release());
+}
+
 export const phoneImages: Images = {
-  async thumbnail(source, kind, target) {
-    const { uri } = fileAt(source);
-    if (kind === 'video') {
-      const frame = await firstFrame(uri).catch(unreadable);
-      return writeThumbnail(frame, frame, target).finally(() => frame.release());
-    }
-    const size = await Image.getSize(uri).catch(unreadable);
-    // iOS gives no error for a file that is no picture, only a size of nothing.
-    return size.width > 0 ? writeThumbnail(uri, size, target) : unreadable(size);
-  },
+  thumbnail: (source, kind, target) =>
+    aFewAtATime(() => (kind === 'video' ? videoThumbnail : photoThumbnail)(fileAt(source).uri, target)),
 
   paint: (drawing, { path, quality, thumbPath }) =>
     oneAtATime(async () => {
