@@ -1,7 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { tagAt, tagBytes, viewOf, type Bytes } from './binary';
 
-export const UPRIGHT = 1;
+/** Comes before the block in JPEG and HEIC, and by some writers' mistake in WebP. */
+export const EXIF_SIGNATURE = 'Exif\0\0';
+const UPRIGHT = 1;
 
 const TAG = {
   orientation: 0x0112,
@@ -56,8 +58,10 @@ export function writeExif(capturedAt: Date, orientation: number): Bytes {
 }
 
 /** 1 to 8. A block that has none, or is damaged, counts as upright, as it does for decoders. */
-export function readOrientation(exif: Uint8Array | undefined): number {
-  if (!exif || exif.length < HEADER_SIZE) return UPRIGHT;
+export function readOrientation(block: Uint8Array = new Uint8Array()): number {
+  const isSigned = tagAt(block, 0, EXIF_SIGNATURE.length) === EXIF_SIGNATURE;
+  const exif = block.subarray(isSigned ? EXIF_SIGNATURE.length : 0);
+  if (exif.length < HEADER_SIZE) return UPRIGHT;
   const view = viewOf(exif);
   const littleEndian = tagAt(exif, 0, 2) === 'II';
   const start = view.getUint32(4, littleEndian) + 2;
