@@ -8,6 +8,8 @@ export interface SharedFile {
 
 /** The system's share sheet, or a download where a browser has none. */
 export interface Share {
+  /** A browser opens its share sheet only just after a press. True if the last one is too old. */
+  needsFreshPress?(): boolean;
   /** Takes the files over: they are gone from their paths afterwards. Dismissal is no failure. */
   send(files: SharedFile[]): Promise<void>;
   /** Removes what earlier sends had to keep for a receiver that reads late. */
