@@ -1,5 +1,47 @@
-import type { DevicePorts } from '../ports/Ports';
+import type { Step } from './database/schemas';
+import { createIntake } from './intake/createIntake';
+import { createItems } from './items/createItems';
+import { Journal } from './jobs/Journal';
+import { stepsToRemoveProject } from './jobs/removeProject';
 import type { Library } from './Library';
-export type LibraryPorts = Pick<DevicePorts, 'now' | 'newId' | 'sql' | 'files' | 'images' | 'deviceLock'>;
-export const openLibrary: (ports: LibraryPorts, onWaiting: () => void) => Promise<Library> = () =>
-  Promise.reject(new Error('The library is not written yet'));
+import { openParts, type LibraryPorts } from './openParts';
+import { createProjects } from './projects/createProjects';
+import { checkLibrary } from './recovery/checkLibrary';
+import { recover } from './recovery/recover';
+
+/** Resolves as soon as the projects can be shown. Recovery goes on behind the first screen. */
+export async function openLibrary(ports: LibraryPorts, onWaiting: () => void): Promise<Library> {
+  const { parts, wasDamaged } = await openParts(ports, onWaiting);
+  const { database, catalog, gate } = parts;
+  const journal = new Journal(parts);
+  const recovered = recover(parts, journal, wasDamaged);
+
+  return {
+    projects: createProjects(parts, journal, recovered),
+    items: createItems(parts, journal),
+    intake: createIntake(parts),
+    locks: gate,
+    settings: parts.settings,
+    entitlement: parts.entitlement,
+    bytesUsed$: catalog.bytesUsed$,
+    recovered,
+    check: (work) => recovered.then(() => checkLibrary(parts, journal, work)),
+    withScratch: (task) => parts.scratch.lend(task),
+
+    async deleteAll(work) {
+      // Recovery may yet bring back a locked project.
+      await recovered;
+      const { projects } = catalog;
+      for (const { id } of projects) gate.requireOpen(id);
+      const steps: Step[] = [];
+      for (const { id } of projects) steps.push(...(await stepsToRemoveProject(parts, id)));
+      await journal.run([...steps, { kind: 'wipe' }], work);
+    },
+
+    async close() {
+      await catalog.close();
+      await recovered;
+      await database.release().finally(() => database.connection.close());
+    },
+  };
+}

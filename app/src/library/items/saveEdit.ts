@@ -1,0 +1,62 @@
+import { UserError } from '../../domain/errors';
+import { PHOTO_QUALITY } from '../../domain/media';
+import type { ItemRow } from '../database/schemas';
+import { settle, settledRows } from '../jobs/settle';
+import type { Items } from '../Library';
+import type { Parts } from '../openParts';
+import { derivedPaths } from '../paths';
+import { bestEffort } from '../tasks';
+
+/** It runs inside a change of the catalog. */
+export async function requireItem(parts: Parts, id: string): Promise<ItemRow> {
+  const [row] = await settledRows(parts, [id]);
+  if (!row) throw new UserError('That item has been deleted.');
+  return row;
+}
+
+export async function saveEdit(
+  parts: Parts,
+  id: string,
+  change: Parameters<Items['saveEdit']>[1],
+): Promise<void> {
+  const { ports, files, database, catalog, gate, scratch } = parts;
+  const item = await catalog.change(() => requireItem(parts, id));
+  gate.requireOpen(item.projectId);
+
+  // Painting is slow, so it happens aside, where no other change has to wait for it.
+  await scratch.lend(async (folder) => {
+    const made = { path: `${folder}/edit.jpg`, thumbPath: `${folder}/thumb.jpg` };
+    if (change) await ports.images.paint(change.drawing, { ...made, quality: PHOTO_QUALITY });
+    else await ports.images.thumbnail(item.filePath, item.kind, made.thumbPath);
+
+    const { thumbPath, editPath } = derivedPaths(id, ports.newId());
+    const thumbBytes = (await files.size(made.thumbPath)) ?? 0;
+    const edited = change && {
+      edit: change.edit,
+      filePath: editPath,
+      width: change.drawing.width,
+      height: change.drawing.height,
+      sizeBytes: (await files.size(made.path)) ?? 0,
+    };
+
+    await catalog.change(async () => {
+      // At each moment, the files that the row does not show are its leftovers.
+      await database.items.update([await requireItem(parts, id)], () => ({
+        unsettled: true,
+        leftovers: [thumbPath, editPath],
+      }));
+      try {
+        await files.move(made.thumbPath, thumbPath);
+        if (edited) await files.move(made.path, editPath);
+        await database.items.update(await database.items.byIds([id]), (row) => ({
+          edited,
+          thumbPath,
+          thumbBytes,
+          leftovers: row.edited ? [row.thumbPath, row.edited.filePath] : [row.thumbPath],
+        }));
+      } finally {
+        await bestEffort(settle(parts, [id]));
+      }
+    });
+  });
+}

@@ -1,0 +1,57 @@
+import { countOf } from '../../domain/wording';
+
+const items = (count: number) => countOf(count, 'item');
+
+const WORDING = {
+  damagedDatabase: () =>
+    "The library's index was damaged, so it was set aside and made again from your files. Settings are back to their defaults. If you bought Premium, use Restore purchase.",
+  damageFound: () =>
+    "The library's index is damaged. Your photos and videos are not affected. Close the app and open it again: the index is then made again from your files, without notes, amounts and corrected dates.",
+  project: (count: number) => `Brought back ${countOf(count, 'project')}.`,
+  capture: (count: number, where: string) =>
+    `Saved ${countOf(count, 'capture')}${where} that the app had not finished saving when it stopped.`,
+  orphan: (count: number, where: string) =>
+    `Brought back ${items(count)}${where} from the files alone. Notes, amounts and corrected dates could not be brought back.`,
+  editedCopy: (count: number) => `Kept ${countOf(count, 'edited picture')} separately from the original.`,
+  misplaced: (count: number, where: string) => `Found the misplaced files of ${items(count)}${where}.`,
+  thumbnail: (count: number) => `Made ${countOf(count, 'thumbnail')} again.`,
+  stray: (count: number) => `Removed ${countOf(count, 'unused thumbnail')}.`,
+  missing: (count: number, where: string) =>
+    `The photo or video is missing for ${items(count)}${where}. Restoring a backup brings back those that it holds.`,
+  missingEdit: (count: number, where: string) =>
+    `The edited picture is missing for ${items(count)}${where}. The original is safe: open Edit and save again.`,
+  changed: (count: number, where: string) =>
+    `The file has changed since it was saved, and may be damaged, for ${items(count)}${where}.`,
+  empty: (count: number, where: string) =>
+    `The app stopped before it could save anything of ${countOf(count, 'capture')}${where}.`,
+  unreadable: (count: number, where: string) =>
+    `Could not open ${countOf(count, 'cut-off or damaged file')}${where}. Such files are kept out of sight until their project is deleted.`,
+  newer: (count: number) =>
+    `Left ${countOf(count, 'project')} from a newer version of the app untouched. Update the app to see everything.`,
+  unfinished: () =>
+    'Some interrupted work could not be finished. Nothing was lost. Run Check library in Settings to try again.',
+};
+
+type Kind = keyof typeof WORDING;
+
+/** Counts what recovery and checks come across, and says it in plain words. */
+export class Findings {
+  private tallies = new Map<Kind, { count: number; places: Set<string> }>();
+
+  note(kind: Kind, project?: { name: string }, count = 1) {
+    const tally = this.tallies.get(kind) ?? { count: 0, places: new Set() };
+    tally.count += count;
+    if (project) tally.places.add(project.name);
+    this.tallies.set(kind, tally);
+  }
+
+  inWords(): string[] {
+    return (Object.keys(WORDING) as Kind[]).flatMap((kind) => {
+      const tally = this.tallies.get(kind);
+      if (!tally) return [];
+      const places =
+        tally.places.size > 2 ? countOf(tally.places.size, 'project') : [...tally.places].join(' and ');
+      return WORDING[kind](tally.count, places && ` in ${places}`);
+    });
+  }
+}
