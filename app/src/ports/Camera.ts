@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ExposureRanges, Range } from '../domain/exposure';
 import type { Point, Size } from '../domain/geometry';
 import type { ManualExposure, MediaKind, Orientation } from '../domain/media';
 
@@ -6,13 +7,8 @@ export type Facing = 'back' | 'front';
 export type Flash = 'off' | 'on' | 'auto';
 export type CameraProblem = 'denied' | 'missing' | 'busy' | 'failed';
 
-export interface Range {
-  min: number;
-  max: number;
-}
-
 /** What one camera can do. Null means that it has no such control. */
-export interface CameraAbilities {
+export interface CameraAbilities extends ExposureRanges {
   canSwitch: boolean;
   flash: boolean;
   torch: boolean;
@@ -22,9 +18,6 @@ export interface CameraAbilities {
   /** `auto` is where the system decides for each photo, and does not say. */
   hdr: 'switch' | 'auto' | null;
   uhd: boolean;
-  /** In EV. */
-  evBias: Range | null;
-  manual: { iso: Range; shutterSec: Range } | null;
 }
 
 /** Changing any of these restarts the camera, which gives a new session. */
@@ -69,8 +62,8 @@ export interface CameraSession {
   startRecording(request: { filePath: string; maxBytes: number }): Promise<Recording>;
   setZoom(factor: number): Promise<void>;
   setTorch(on: boolean): Promise<void>;
-  /** Null is automatic. Rejects if the camera refuses. */
-  setExposure(exposure: ManualExposure | null): Promise<void>;
+  /** Null is automatic. Gives what the camera applied, or rejects if it refuses. */
+  setExposure(exposure: ManualExposure | null): Promise<ManualExposure | null>;
   /** A point of the preview, in its layout units. Manual exposure is left as it is. */
   focusAt(point: Point): Promise<void>;
 }
@@ -80,6 +73,8 @@ export interface PreviewProps {
   /** Null while the camera restarts. */
   onSession: (session: CameraSession | null) => void;
   onProblem: (problem: CameraProblem) => void;
+  /** The frame's width over its height, as the preview shows it. */
+  onAspectRatio: (ratio: number) => void;
   /** How far the device is turned clockwise from the screen's upright. */
   onOrientation: (orientation: Orientation) => void;
 }

@@ -1,3 +1,86 @@
-import type { Camera } from '../../../ports/Camera';
+import pLimit from 'p-limit';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import type { Camera, CameraAbilities, CameraProblem, PreviewProps } from '../../../ports/Camera';
 import type { Files } from '../../../ports/Files';
-export const createBrowserCamera: (devices: MediaDevices, files: Files) => Camera = () => ({}) as Camera;
+import { createDarkroom } from './createDarkroom';
+import { openSession } from './openSession';
+import { CLIP } from './recordClip';
+import { isCameraAllowed, openCamera, stopTracks, type Devices } from './streams';
+import { abilitiesOf } from './trackControls';
+
+const PROBLEMS: Record<string, CameraProblem> = {
+  NotAllowedError: 'denied',
+  SecurityError: 'denied',
+  NotFoundError: 'missing',
+  NotReadableError: 'busy',
+};
+
+export function createBrowserCamera(devices: Devices, files: Files): Camera {
+  const darkroom = createDarkroom();
+  // Many cameras cannot be opened twice, so each use waits for the last to let go.
+  const withCamera = pLimit(1);
+  let mainAbilities: CameraAbilities | null = null;
+
+  /** Runs the camera in `host` until the signal is aborted. */
+  async function run(host: Element, props: PreviewProps, signal: AbortSignal) {
+    signal.throwIfAborted();
+    const { session, video, track, close } = await openSession({ devices, files, darkroom }, props.setup);
+    try {
+      if (props.setup.facing === 'back') mainAbilities = session.abilities;
+      signal.throwIfAborted();
+      const measure = () =>
+        video.videoHeight > 0 && props.onAspectRatio(video.videoWidth / video.videoHeight);
+      video.addEventListener('resize', measure, { signal });
+      track.addEventListener('ended', () => props.onProblem('failed'), { signal });
+      measure();
+      host.replaceChildren(video);
+      props.onSession(session);
+      await new Promise((resolve) => signal.addEventListener('abort', resolve));
+    } finally {
+      await close();
+    }
+  }
+
+  // A page turns with its device and its frames arrive upright, so there is no orientation to report.
+  function Preview(props: PreviewProps) {
+    const host = useRef<HTMLDivElement>(null);
+    const start = useEffectEvent((element: Element) => {
+      const running = new AbortController();
+      withCamera(run, element, props, running.signal).catch((failure: unknown) => {
+        if (!running.signal.aborted) props.onProblem(PROBLEMS[(failure as Error).name] ?? 'failed');
+      });
+      return () => {
+        running.abort();
+        props.onSession(null);
+      };
+    });
+    const { facing, mode, hdr, uhd, audio } = props.setup;
+    useEffect(() => (host.current ? start(host.current) : undefined), [facing, mode, hdr, uhd, audio]);
+    return <div ref={host} aria-hidden style={{ position: 'absolute', inset: 0 }} />;
+  }
+
+  async function lookAtMainCamera() {
+    if (!(await isCameraAllowed(devices))) return null;
+    const { track, canSwitch } = await openCamera(devices, 'back');
+    mainAbilities = abilitiesOf(track, canSwitch);
+    track.stop();
+    return mainAbilities;
+  }
+
+  return {
+    Preview,
+    clipFormat: CLIP.format,
+    // The browser asks for the camera when the preview opens it, and a refusal arrives as a problem.
+    requestAccess: async (device) =>
+      device === 'camera' ||
+      devices
+        .getUserMedia({ audio: true })
+        .then(stopTracks)
+        .then(
+          () => true,
+          () => false,
+        ),
+    openSettings: () => Promise.resolve(false),
+    describe: async () => mainAbilities ?? withCamera(lookAtMainCamera).catch(() => null),
+  };
+}

@@ -1,0 +1,64 @@
+import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+import type { MediaItem } from '../../domain/media';
+import type { ProjectSummary } from '../../domain/project';
+import type { Library } from '../../library/Library';
+import type { Viewfinder } from './Viewfinder';
+
+const THUMBNAIL_MS = 1000;
+
+/** What the button beside the shutter shows and opens. */
+export class LastCapture {
+  /** The newest save, for its first second. */
+  justSaved: MediaItem | null = null;
+  private visitShots: string[] = [];
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private library: Library,
+    private viewfinder: Viewfinder,
+    private aim: { project: ProjectSummary | undefined },
+  ) {
+    makeAutoObservable<this, 'library' | 'aim' | 'visitShots'>(this, {
+      library: false,
+      aim: false,
+      justSaved: observableRef,
+      visitShots: observableRef,
+    });
+  }
+
+  /** Returns a function that stops it. */
+  start(): () => void {
+    const changes = this.library.items.changed$.subscribe(() => this.refresh());
+    const stopFollowing = reaction(
+      () => this.viewfinder.visible && this.aim.project?.id,
+      () => this.refresh(),
+    );
+    return () => {
+      changes.unsubscribe();
+      stopFollowing();
+      clearTimeout(this.timer);
+    };
+  }
+
+  /** A locked project has no cover, so nothing from before this visit is offered. */
+  get mediaId(): string | undefined {
+    return this.visitShots[0] ?? this.aim.project?.cover?.id;
+  }
+
+  get thumbnail(): MediaItem | null {
+    const { justSaved, viewfinder, visitShots } = this;
+    return justSaved && viewfinder.phase === 'active' && visitShots.includes(justSaved.id) ? justSaved : null;
+  }
+
+  show(item: MediaItem) {
+    this.justSaved = item;
+    this.refresh();
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => runInAction(() => (this.justSaved = null)), THUMBNAIL_MS);
+  }
+
+  private refresh() {
+    const { project } = this.aim;
+    this.visitShots = project && this.viewfinder.visible ? this.library.locks.visitShots(project.id) : [];
+  }
+}
