@@ -73,7 +73,7 @@ function pickedInPlace(uri: string, name?: string | null): PickedFile {
     modifiedAt: null,
     open: () => Promise.resolve(file).then(fileSource),
     bringTo: (path) => copyTo(file, fileAt(path)),
-    release: async () => void (await releaseSecureAccess([uri])),
+    release: () => releaseSecureAccess([uri]).then(() => undefined),
   };
 }
 

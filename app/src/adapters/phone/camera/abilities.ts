@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
-import { getAllCameraDevices, type CameraController, type CameraDevice } from 'react-native-vision-camera';
+import type { CameraController, CameraDevice } from 'react-native-vision-camera';
 import type { CameraAbilities, Range } from '../../../ports/Camera';
+import type { FoundCamera } from './findCamera';
 
 /** Android counts compensation in steps and does not say how large they are. Most cameras span this. */
 export const ANDROID_EV_SPAN = 2;
@@ -11,11 +12,13 @@ const SHUTTER_PRECISION_SEC = 1e-6;
 const NOT_YET_KNOWN: Range = { min: 0, max: 0 };
 
 /** The ranges of ISO and shutter speed are known only to the controller of a running camera. */
-export function abilitiesOf(device: CameraDevice, controller?: CameraController): CameraAbilities {
-  const positions = getAllCameraDevices().map(({ position }) => position);
+export function abilitiesOf(
+  { device, canSwitch }: FoundCamera,
+  controller?: CameraController,
+): CameraAbilities {
   const { minZoom, maxZoom } = controller ?? device;
   return {
-    canSwitch: positions.includes('back') && positions.includes('front'),
+    canSwitch,
     flash: device.hasFlash,
     torch: device.hasTorch,
     focus: device.supportsFocusMetering,

@@ -1,6 +1,5 @@
 import { Platform } from 'react-native';
 import type {
-  CameraDevice,
   CameraOrientation,
   CameraPreviewOutput,
   CameraSession as NativeSession,
@@ -10,6 +9,7 @@ import type { CameraSession, CameraSetup } from '../../../ports/Camera';
 import { abilitiesOf } from './abilities';
 import { createVideoOutput, startClip } from './clips';
 import { createControls } from './controls';
+import type { FoundCamera } from './findCamera';
 import { createPhotoOutput, takeUltraHdr, takeUpright } from './photos';
 
 /** What the mounted preview lends to a running camera. */
@@ -22,9 +22,10 @@ export interface Viewfinder {
 /** Connects a camera to the viewfinder, and to the one output that its mode needs. */
 export async function connect(
   native: NativeSession,
-  device: CameraDevice,
+  camera: FoundCamera,
   { setup, viewfinder, closed }: { setup: CameraSetup; viewfinder: Viewfinder; closed: AbortSignal },
 ): Promise<CameraSession> {
+  const { device } = camera;
   const output = setup.mode === 'photo' ? createPhotoOutput(setup.hdr) : createVideoOutput(setup);
   const wantsUltraHdr = setup.mode === 'photo' && setup.hdr && device.supportsPhotoHDR;
   let isUltraHdr = false;
@@ -56,7 +57,7 @@ export async function connect(
   if (device.supportsExposureLocking) await controller.resetFocus();
 
   return {
-    abilities: abilitiesOf(device, controller),
+    abilities: abilitiesOf(camera, controller),
     ...createControls(controller, viewfinder.view, closed),
 
     async takePhoto(request) {

@@ -1,7 +1,8 @@
 import { Linking, Platform } from 'react-native';
-import { getDefaultCameraDevice, VisionCamera } from 'react-native-vision-camera';
+import { VisionCamera } from 'react-native-vision-camera';
 import type { Camera } from '../../../ports/Camera';
 import { abilitiesOf } from './abilities';
+import { findCamera } from './findCamera';
 import { Preview } from './Preview';
 
 export function createPhoneCamera(): Camera {
@@ -24,8 +25,8 @@ export function createPhoneCamera(): Camera {
     openSettings: () => Linking.openSettings().then(() => true),
 
     async describe() {
-      const device = await getDefaultCameraDevice('back');
-      return device ? abilitiesOf(device) : null;
+      const camera = await findCamera('back');
+      return camera && abilitiesOf(camera);
     },
   };
 }

@@ -1,11 +1,8 @@
 import pLimit from 'p-limit';
-import {
-  getDefaultCameraDevice,
-  VisionCamera,
-  type CameraSession as NativeSession,
-} from 'react-native-vision-camera';
+import { VisionCamera, type CameraSession as NativeSession } from 'react-native-vision-camera';
 import type { CameraSession, CameraSetup, PreviewProps } from '../../../ports/Camera';
 import { connect, type Viewfinder } from './connect';
+import { findCamera, type FoundCamera } from './findCamera';
 
 interface Run extends Pick<PreviewProps, 'onSession' | 'onProblem'> {
   setup: CameraSetup;
@@ -27,30 +24,30 @@ let nativeSession: NativeSession | undefined;
  */
 export function runCamera(run: Run): Promise<void> {
   return inTurn(async () => {
-    if (run.closed.aborted) return;
-    const closing = new Promise((resolve) => run.closed.addEventListener('abort', resolve));
-    if (VisionCamera.cameraPermissionStatus !== 'authorized') return run.onProblem('denied');
-    const device =
-      (await getDefaultCameraDevice(run.setup.facing)) ??
-      (await getDefaultCameraDevice(run.setup.facing === 'back' ? 'front' : 'back'));
-    if (!device) return run.onProblem('missing');
-
-    const native = (nativeSession ??= await VisionCamera.createCameraSession(false));
-    let stopListening;
-    try {
-      const { session, shotsDelivered } = watchShots(await connect(native, device, run));
-      stopListening = listen(native, session, run);
-      await native.start();
-      // Android has only begun to open the camera, and tells the listener when it has.
-      if (native.isRunning) run.onSession(session);
-      await closing;
-      await shotsDelivered();
-    } finally {
-      stopListening?.();
-      await native.stop();
-      await native.configure([]);
-    }
+    const camera = await findCamera(run.setup.facing);
+    if (!camera) run.onProblem('missing');
+    else if (VisionCamera.cameraPermissionStatus !== 'authorized') run.onProblem('denied');
+    else if (!run.closed.aborted) await keepOpen(camera, run);
   });
+}
+
+async function keepOpen(camera: FoundCamera, run: Run) {
+  const closing = new Promise((resolve) => run.closed.addEventListener('abort', resolve));
+  const native = (nativeSession ??= await VisionCamera.createCameraSession(false));
+  let stopListening;
+  try {
+    const { session, shotsDelivered } = watchShots(await connect(native, camera, run));
+    stopListening = listen(native, session, run);
+    await native.start();
+    // Android has only begun to open the camera, and tells the listener when it has.
+    if (native.isRunning) run.onSession(session);
+    await closing;
+    await shotsDelivered();
+  } finally {
+    stopListening?.();
+    await native.stop();
+    await native.configure([]);
+  }
 }
 
 function listen(native: NativeSession, session: CameraSession, run: Run): () => void {
