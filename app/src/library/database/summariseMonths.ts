@@ -1,6 +1,7 @@
 import { sumMoney } from '../../domain/money';
 import { monthOf, type MonthSummary } from '../../domain/months';
 import type { SqlConnection } from '../../ports/Sql';
+import { groupBy } from '../groupBy';
 import { ITEMS, LIVE } from './derived';
 import { field } from './translateQuery';
 
@@ -60,7 +61,7 @@ export async function summariseMonths(sql: SqlConnection, projectId: string): Pr
   }
 
   return Array.from(
-    Map.groupBy(tallies, ([month]) => month),
+    groupBy(tallies, ([month]) => month),
     ([month, parts]) => summarise(month, parts),
   )
     .filter(({ count }) => count > 0)
@@ -69,7 +70,7 @@ export async function summariseMonths(sql: SqlConnection, projectId: string): Pr
 
 function summarise(month: string, tallies: Tally[]): MonthSummary {
   const countOf = (some: Tally[]) => some.reduce((sum, [, , count]) => sum + count, 0);
-  const amounts = Array.from(Map.groupBy(tallies, ([, currency]) => currency))
+  const amounts = Array.from(groupBy(tallies, ([, currency]) => currency))
     .filter(([currency, some]) => currency !== '' && countOf(some) > 0)
     .flatMap(([currency, some]) => some.map(([, , , minor]) => ({ currency, minor })));
   return { ...localMonth(month), count: countOf(tallies), totals: sumMoney(amounts) };

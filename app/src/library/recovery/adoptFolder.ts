@@ -1,4 +1,5 @@
 import { MEDIA_FORMATS, type MediaKind } from '../../domain/media';
+import { groupBy } from '../groupBy';
 import { describe } from '../intake/admit';
 import { probeVideoAt } from '../intake/inspect';
 import { eraseRemovedItems } from '../jobs/removeItems';
@@ -30,7 +31,7 @@ export async function adoptFolder(parts: Parts, projectId: string, findings: Fin
   const { files, catalog } = parts;
   const orphans = catalog.find(projectId) ? await findOrphans(parts, projectId) : [];
   if (orphans.length === 0) return;
-  const edits = Map.groupBy(
+  const edits = groupBy(
     (await files.list(EDITS)).map(({ name }) => name),
     ownerOf,
   );
