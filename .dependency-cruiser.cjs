@@ -24,6 +24,7 @@ module.exports = {
       'screens',
       '^app/src/screens/([^/]+)/',
       src('screens/$1', 'screens/shared', 'stores', 'ui', 'ports', 'domain'),
+      '^api/',
     ),
     mayImport(
       'adapters',
