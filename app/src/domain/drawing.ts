@@ -27,6 +27,9 @@ export interface TextLayer extends Point {
   color: string;
 }
 
+/** The width of a line as the platform paints it. */
+export type MeasureText = (text: Pick<TextLayer, 'text' | 'size' | 'bold'>) => number;
+
 export type Layer = PictureLayer | PathLayer | TextLayer;
 
 /** A picture as data, bottom layer first, on white. Platforms paint it and decide nothing. */

@@ -23,17 +23,24 @@ export function formatMegabytes(bytes: number): string {
   return `${megabytes.toLocaleString(undefined, { maximumFractionDigits: megabytes < 100 ? 1 : 0 })} MB`;
 }
 
-/** "March 2025". */
-export function formatMonth({ start }: Month): string {
-  return new Date(start).toLocaleDateString(undefined, { month: 'long', year: 'numeric' });
+/** A formatter is slow to make and keeps its time zone, so one is kept until the zone changes. */
+function timeFormat(options: Intl.DateTimeFormatOptions): (time: string) => string {
+  let kept: { offset: number; format: Intl.DateTimeFormat } | undefined;
+  return (time) => {
+    const offset = new Date().getTimezoneOffset();
+    if (kept?.offset !== offset) kept = { offset, format: new Intl.DateTimeFormat(undefined, options) };
+    return kept.format.format(new Date(time));
+  };
 }
 
 const DATE = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 
-export function formatDate(time: string): string {
-  return new Date(time).toLocaleDateString(undefined, DATE);
-}
+export const formatDate = timeFormat(DATE);
+export const formatTime = timeFormat(TIME);
+export const formatDateTime = timeFormat({ ...DATE, ...TIME });
 
-export function formatDateTime(time: string): string {
-  return new Date(time).toLocaleString(undefined, { ...DATE, hour: 'numeric', minute: '2-digit' });
-}
+const monthName = timeFormat({ month: 'long', year: 'numeric' });
+
+/** "March 2025". */
+export const formatMonth = ({ start }: Month) => monthName(start);

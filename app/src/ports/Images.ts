@@ -1,4 +1,4 @@
-import type { Drawing, TextLayer } from '../domain/drawing';
+import type { Drawing, MeasureText } from '../domain/drawing';
 import type { Size } from '../domain/geometry';
 import type { MediaKind } from '../domain/media';
 
@@ -11,6 +11,5 @@ export interface Images {
   thumbnail(source: string, kind: MediaKind, target: string): Promise<Size>;
   /** `quality` is 0 to 1. With `thumbPath`, a thumbnail is made from the same pixels. */
   paint(drawing: Drawing, output: { path: string; quality: number; thumbPath?: string }): Promise<void>;
-  /** The width that `paint` gives this text. */
-  measureText(text: Pick<TextLayer, 'text' | 'size' | 'bold'>): number;
+  measureText: MeasureText;
 }

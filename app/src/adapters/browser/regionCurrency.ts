@@ -1,8 +1,6 @@
-import countryToCurrency from 'country-to-currency';
-
-const CURRENCIES: Partial<Record<string, string>> = countryToCurrency;
+import { currencyOfRegion } from '../../domain/currencies';
 
 /** Browsers tell the region, but not its currency. */
 export function regionCurrency(): string {
-  return CURRENCIES[new Intl.Locale(navigator.language).maximize().region ?? ''] ?? 'USD';
+  return currencyOfRegion(new Intl.Locale(navigator.language).maximize().region);
 }
