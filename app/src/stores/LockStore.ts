@@ -1,4 +1,4 @@
-import { makeAutoObservable, reaction, runInAction } from 'mobx';
+import { action, makeAutoObservable, reaction, runInAction } from 'mobx';
 import type { Library } from '../library/Library';
 import type { Authentication } from '../ports/DeviceLock';
 import type { AppPhase } from '../ports/Lifecycle';
@@ -16,6 +16,9 @@ export class LockStore {
   private leftAt: number | null = null;
   private systemUiCount = 0;
   private prompt: symbol | null = null;
+  /** A project's id, once for each screen that shows it. */
+  private holds: string[] = [];
+  private visitScreens = new Set<() => void>();
   private openIds;
   private projects;
 
@@ -40,7 +43,7 @@ export class LockStore {
   }
 
   private get anyOpen(): boolean {
-    return this.openIds.get().size > 0;
+    return this.openIds.get().size > 0 || this.visitScreens.size > 0;
   }
 
   get covered(): boolean {
@@ -88,8 +91,19 @@ export class LockStore {
     }
   }
 
-  relockAllBut(projectIds: readonly string[]) {
-    this.app.library.locks.relock([...this.openIds.get()].filter((id) => !projectIds.includes(id)));
+  /** Returns a function that lets go. The project locks again when the last of its screens does. */
+  hold(projectId: string): () => void {
+    this.holds.push(projectId);
+    return action(() => {
+      this.holds.splice(this.holds.indexOf(projectId), 1);
+      if (!this.holds.includes(projectId)) this.app.library.locks.relock([projectId]);
+    });
+  }
+
+  /** Gives a closed project's newest shots the same cover as an open one, until the returned function is called. */
+  showVisit(onVisitEnd: () => void): () => void {
+    this.visitScreens.add(onVisitEnd);
+    return action(() => void this.visitScreens.delete(onVisitEnd));
   }
 
   /** Only the newest prompt counts, so that one which never answers cannot hold the lock open. */
@@ -116,7 +130,8 @@ export class LockStore {
 
   private leaveApp() {
     if (this.anyOpen) this.app.dialogs.cancelAll();
-    this.relockAllBut([]);
+    this.app.library.locks.relock([...this.openIds.get()]);
     this.app.library.locks.endVisit();
+    for (const onVisitEnd of this.visitScreens) onVisitEnd();
   }
 }

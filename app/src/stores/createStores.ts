@@ -6,11 +6,13 @@ import { CaptureStore } from './capture/CaptureStore';
 import { Dialogs } from './Dialogs';
 import { ExportStore } from './ExportStore';
 import { ImportStore } from './ImportStore';
+import { ItemsStore } from './ItemsStore';
 import { Jobs } from './Jobs';
 import { LockStore } from './LockStore';
 import { Notices } from './Notices';
 import { ProjectsStore } from './ProjectsStore';
 import { SettingsStore } from './SettingsStore';
+import { StorageStore } from './StorageStore';
 
 /** What every feature's store is given. */
 export interface Core {
@@ -39,6 +41,8 @@ export function createStores(ports: Ports, library: Library) {
     projects,
     capture,
     exports,
+    items: new ItemsStore(core),
+    storage: new StorageStore({ ...core, projects }),
     imports: new ImportStore(core),
     backups: new BackupStore({ ...core, projects }),
     /** Starts whatever listens to the device, and returns a function that stops it. */

@@ -3,6 +3,8 @@ import { createApp } from '../../src/createApp';
 import { openLibrary } from '../../src/library/openLibrary';
 import { testPorts } from './testPorts';
 
+jest.mock('expo-video', () => require('../standIns/expoVideo'));
+
 configure({ asyncUtilTimeout: 10_000 });
 
 let openConnections = 0;

@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Images from 'lucide-react-native/icons/images';
 import Lock from 'lucide-react-native/icons/lock';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ProjectSummary } from '../../domain/project';
 import { countOf } from '../../domain/wording';
@@ -10,8 +11,14 @@ import { space } from '../../ui/theme';
 import { useNavigator } from '../shared/useNavigator';
 import { CoverRow } from './CoverRow';
 
-export function ProjectRow({ project, onOptions }: { project: ProjectSummary; onOptions: () => void }) {
+interface Props {
+  project: ProjectSummary;
+  onOptions: (projectId: string) => void;
+}
+
+export const ProjectRow = memo(function ProjectRow({ project, onOptions }: Props) {
   const navigator = useNavigator();
+  const showOptions = () => onOptions(project.id);
   const facts = [
     countOf(project.itemCount, 'item'),
     project.locked && 'Locked',
@@ -26,17 +33,17 @@ export function ProjectRow({ project, onOptions }: { project: ProjectSummary; on
         title={project.name}
         facts={facts.filter((fact) => fact !== false)}
         onPress={() => navigator.navigate('Project', { projectId: project.id })}
-        onLongPress={onOptions}
+        onLongPress={showOptions}
       />
       <IconButton
         label={`Options for ${project.name}`}
         glyph={Ellipsis}
         tone="secondary"
-        onPress={onOptions}
+        onPress={showOptions}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },

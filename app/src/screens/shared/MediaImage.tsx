@@ -1,16 +1,40 @@
 import { Image, type ImageProps } from 'expo-image';
+import { memo } from 'react';
 import type { MediaItem } from '../../domain/media';
-import { useMediaUri } from './useMediaUri';
+import { useMediaUri, type MediaFile } from './useMediaUri';
 
-interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'onLoad' | 'onError'> {
-  item: MediaItem;
-  file?: Parameters<typeof useMediaUri>[1];
+type Look = Pick<ImageProps, 'style' | 'contentFit' | 'onLoad' | 'onError'>;
+
+interface PictureProps extends Look {
+  testID: string;
+  uri: string;
+  /** Keeps every pixel, where a phone would decode only as many as the view shows. */
+  zoomable?: boolean;
 }
 
-/** The one way to show a user's picture: through the lock, and never through a disk cache. */
-export function MediaImage({ item, file = 'thumbnail', ...props }: Props) {
-  const uri = useMediaUri(item, file);
+/**
+ * A user's picture, never through a disk cache. Memoised because in a browser expo-image measures
+ * itself whenever it renders again, which forces a layout.
+ */
+export const Picture = memo(function Picture({ uri, zoomable, ...props }: PictureProps) {
   return (
-    <Image testID={`media-${file}`} source={uri} cachePolicy="memory" accessibilityLabel="" {...props} />
+    <Image
+      source={uri}
+      cachePolicy={zoomable ? 'none' : 'memory'}
+      allowDownscaling={!zoomable}
+      loading="eager"
+      draggable={false}
+      accessibilityLabel=""
+      {...props}
+    />
   );
+});
+
+export function MediaImage({
+  item,
+  file = 'thumbnail',
+  ...look
+}: Look & { item: MediaItem; file?: MediaFile }) {
+  const uri = useMediaUri(item, file);
+  return uri ? <Picture testID={`media-${file}`} uri={uri} {...look} /> : null;
 }

@@ -7,14 +7,11 @@ import * as v from 'valibot';
 import { leastUsedColor, type Project } from '../../domain/project';
 import { projectNameSchema } from '../../domain/projectName';
 import { useStores } from '../../stores/useStores';
-import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
 import { FormField } from '../../ui/FormField';
 import { Section } from '../../ui/Section';
-import { Sheet } from '../../ui/Sheet';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { ColorPicker } from './ColorPicker';
-import { useDiscardGuard } from './useDiscardGuard';
+import { FormSheet } from './FormSheet';
 
 const LOCK_EXPLAINED = "Opening it will ask for this device's face, fingerprint or passcode.";
 const LOCK_UNAVAILABLE = 'To lock a project, first set up a screen lock on this device.';
@@ -39,7 +36,6 @@ export const ProjectEditor = observer(function ProjectEditor({ project, onCreate
       v.object({ name: projectNameSchema(takenNames), color: v.string(), locked: v.boolean() }),
     ),
   });
-  const dismiss = useDiscardGuard(formState.isDirty, onClose);
 
   const submit = handleSubmit(async (draft) => {
     if (project) {
@@ -55,15 +51,12 @@ export const ProjectEditor = observer(function ProjectEditor({ project, onCreate
   };
 
   return (
-    <Sheet
+    <FormSheet
       title={project ? 'Edit project' : 'New project'}
-      onClose={dismiss}
-      actions={
-        <ButtonRow>
-          <Button kind="plain" label="Cancel" onPress={onClose} />
-          <Button label="Save" busy={formState.isSubmitting} onPress={save} />
-        </ButtonRow>
-      }
+      submitLabel="Save"
+      state={formState}
+      onSubmit={save}
+      onClose={onClose}
     >
       <FormField
         control={control}
@@ -96,6 +89,6 @@ export const ProjectEditor = observer(function ProjectEditor({ project, onCreate
           )}
         />
       </Section>
-    </Sheet>
+    </FormSheet>
   );
 });

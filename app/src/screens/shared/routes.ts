@@ -6,7 +6,10 @@ export type Routes = {
   /** `overlayId` is a photo to show faintly over the preview. */
   Camera: { projectId?: string; overlayId?: string } | undefined;
   /** From Camera, a closed project shows that visit's shots and asks for no authentication. */
-  Viewer: { projectId: string; mediaId: string; from?: 'camera' };
+  Viewer: { projectId: string; mediaId: string; from?: 'camera' | 'playlist' };
+  Markup: { projectId: string; mediaId: string };
+  /** Without `otherId`, it first asks for the other photo. */
+  Compare: { projectId: string; mediaId: string; otherProjectId?: string; otherId?: string };
   Settings: undefined;
   Upgrade: undefined;
   SignIn: undefined;

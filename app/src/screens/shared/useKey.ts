@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent } from 'react';
 import { useStores } from '../../stores/useStores';
 
 /** Handles a hardware key while this screen is in front. */
-export function useKey(key: string, onPress: () => void) {
+export function useKey(key: string, onPress: () => void, enabled = true) {
   const { keys } = useStores().ports;
-  const focused = useIsFocused();
+  const listening = useIsFocused() && enabled;
   const press = useEffectEvent(onPress);
-  useEffect(() => (focused ? keys?.onPress(key, () => press()) : undefined), [focused, keys, key]);
+  useEffect(() => (listening ? keys?.onPress(key, () => press()) : undefined), [listening, keys, key]);
 }

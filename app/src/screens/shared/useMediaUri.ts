@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { shownFile, type MediaItem } from '../../domain/media';
 import { useStores } from '../../stores/useStores';
 
-type MediaFile = 'thumbnail' | 'shown' | 'original';
+export type MediaFile = 'thumbnail' | 'shown' | 'original';
 
 function pathOf(item: MediaItem, file: MediaFile): string {
   return { thumbnail: item.thumbPath, shown: shownFile(item).filePath, original: item.filePath }[file];

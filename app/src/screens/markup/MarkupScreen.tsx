@@ -1,0 +1,67 @@
+import Eraser from 'lucide-react-native/icons/eraser';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { changesNothing } from '../../domain/edit';
+import type { MediaItem } from '../../domain/media';
+import { MarkupStore } from '../../stores/MarkupStore';
+import { useStores } from '../../stores/useStores';
+import { Header } from '../../ui/Header';
+import { HeaderButton } from '../../ui/HeaderButton';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { PhotoGate } from '../shared/PhotoGate';
+import type { ScreenProps } from '../shared/routes';
+import { useUnsavedScreen } from '../shared/useDiscardGuard';
+import { useKey } from '../shared/useKey';
+import { useLeaveWhen } from '../shared/useLeaveWhen';
+import { useNavigator } from '../shared/useNavigator';
+import { Canvas } from './Canvas';
+import { Tools } from './Tools';
+
+export function MarkupScreen({ route }: ScreenProps<'Markup'>) {
+  return <PhotoGate {...route.params}>{(photo) => <Editor photo={photo} />}</PhotoGate>;
+}
+
+const Editor = observer(function Editor({ photo }: { photo: MediaItem }) {
+  const { items, notices } = useStores();
+  const navigator = useNavigator();
+  const [markup] = useState(() => new MarkupStore(photo));
+  const [phase, setPhase] = useState<'editing' | 'saving' | 'saved'>('editing');
+  const cancel = () => navigator.goBack();
+  useUnsavedScreen(markup.changed && phase === 'editing');
+  useLeaveWhen(phase === 'saved');
+  useKey('Escape', cancel);
+
+  async function save() {
+    setPhase('saving');
+    try {
+      await items.saveEdit(photo, markup.edit);
+      setPhase('saved');
+    } catch (failure) {
+      notices.fail(failure, "Couldn't save; try again");
+      setPhase('editing');
+    }
+  }
+
+  return (
+    <Screen>
+      <Header exit="Cancel" title={phase === 'editing' ? 'Edit' : 'Saving…'} onExit={cancel}>
+        <IconButton
+          label="Revert to original"
+          glyph={Eraser}
+          disabled={changesNothing(markup.edit)}
+          onPress={() => markup.revert()}
+        />
+        <IconButton label="Undo" glyph={Undo2} disabled={!markup.canUndo} onPress={() => markup.undo()} />
+        <HeaderButton
+          label="Save"
+          disabled={!markup.changed || phase !== 'editing'}
+          onPress={() => void save()}
+        />
+      </Header>
+      <Canvas markup={markup} />
+      <Tools markup={markup} />
+    </Screen>
+  );
+});

@@ -1,0 +1,126 @@
+import { observer } from 'mobx-react-lite';
+import {
+  memo,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentRef,
+  type Ref,
+} from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { clamp } from '../../../domain/geometry';
+import { formatMonth } from '../../../domain/wording';
+import type { PlacedMonth } from '../../../stores/browsing/Sequence';
+import { useSize } from '../../../ui/useSize';
+import { GAP, gridLayout, type TileRow } from './gridLayout';
+import { MonthHeader } from './MonthHeader';
+import { Scrubber } from './Scrubber';
+import { Tile, type TileSource } from './Tile';
+
+/** How far beyond the screen rows are made ready, in screens. */
+const AHEAD = 1.5;
+/** After opening or a jump, what is on screen loads alone for this long. */
+const HEAD_START_MS = 150;
+const SCRUBBER_FROM_SCREENS = 4;
+
+export interface GridHandle {
+  showMonth(month: PlacedMonth): void;
+}
+
+interface Props extends TileSource {
+  ref?: Ref<GridHandle>;
+}
+
+/** Thumbnails by month. Only the rows near the screen exist, placed by arithmetic. */
+export const Grid = observer(function Grid({ ref, ...source }: Props) {
+  const { items, selection } = source;
+  const [{ width, height }, onLayout] = useSize();
+  const months = items.sequence?.months;
+  const layout = useMemo(() => gridLayout(months ?? [], width), [months, width]);
+  const maxOffset = Math.max(0, layout.height - height);
+
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollTo = (y: number) => scroller.current?.scrollTo({ y, animated: false });
+  useImperativeHandle(ref, () => ({ showMonth: (month) => scrollTo(layout.topOf(month)) }));
+
+  const exactOffset = useSharedValue(0);
+  const [view, setView] = useState({ offset: 0, justLanded: true });
+  const offset = clamp(view.offset, 0, maxOffset);
+  const pinned = layout.monthAt(offset);
+
+  function follow(y: number) {
+    exactOffset.set(y);
+    const moved = Math.abs(y - view.offset);
+    if (moved > layout.tile / 2 || layout.monthAt(y) !== pinned)
+      setView({ offset: y, justLanded: moved > height * (AHEAD + 1) });
+  }
+
+  useEffect(() => {
+    if (!view.justLanded) return;
+    const timer = setTimeout(() => setView({ ...view, justLanded: false }), HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, [view]);
+
+  const margin = view.justLanded ? 0 : height * AHEAD;
+  const span = [offset - margin, offset + height + margin] as const;
+  const rows = layout.rowsBetween(...span);
+  const first = rows[0]?.first ?? 0;
+  const half = Math.ceil(rows.reduce((sum, row) => sum + row.count, 0) / 2);
+  const reach = view.justLanded ? half : Math.ceil(half * 1.5);
+  useEffect(() => items.moveTo(first + half, reach), [items, first, half, reach]);
+
+  const headers = layout.blocksBetween(...span).filter(({ month }) => month !== pinned);
+  return (
+    <View style={styles.grid} onLayout={onLayout}>
+      <View style={styles.pinned}>
+        {pinned && <MonthHeader month={pinned} top={0} selection={selection} />}
+      </View>
+      <ScrollView
+        ref={scroller}
+        testID="grid"
+        scrollEventThrottle={1}
+        showsVerticalScrollIndicator={false}
+        onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.y)}
+        contentContainerStyle={{ height: layout.height }}
+      >
+        {[...headers, ...rows]
+          .sort((a, b) => a.top - b.top)
+          .map((part) =>
+            'month' in part ? (
+              <MonthHeader key={part.month.start} month={part.month} top={part.top} selection={selection} />
+            ) : (
+              <Tiles key={part.first} {...part} {...source} size={layout.tile} />
+            ),
+          )}
+      </ScrollView>
+      {pinned && maxOffset > height * SCRUBBER_FROM_SCREENS && (
+        <Scrubber
+          offset={exactOffset}
+          maxOffset={maxOffset}
+          height={height}
+          monthName={formatMonth(pinned)}
+          onScrub={scrollTo}
+        />
+      )}
+    </View>
+  );
+});
+
+const Tiles = memo(function Tiles({ top, first, count, ...tile }: TileRow & TileSource & { size: number }) {
+  return (
+    <View style={[styles.row, { top }]}>
+      {Array.from({ length: count }, (_, column) => (
+        <Tile key={column} index={first + column} {...tile} />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  pinned: { zIndex: 1 },
+  row: { position: 'absolute', left: 0, flexDirection: 'row', gap: GAP },
+});

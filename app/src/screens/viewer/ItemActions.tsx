@@ -1,0 +1,53 @@
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import Info from 'lucide-react-native/icons/info';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import type { MediaItem } from '../../domain/media';
+import { useStores } from '../../stores/useStores';
+import { ActionBar } from '../../ui/ActionBar';
+import { ProjectPicker } from '../shared/ProjectPicker';
+import { useNavigator } from '../shared/useNavigator';
+
+interface Props {
+  item: MediaItem;
+  /** Someone who has not authenticated may only delete what they have just shot. */
+  visiting: boolean;
+  onDetails: () => void;
+}
+
+export function ItemActions({ item, visiting, onDetails }: Props) {
+  const { exports, items } = useStores();
+  const navigator = useNavigator();
+  const [moving, setMoving] = useState(false);
+  const { id, kind, projectId } = item;
+  const selection = { projectId, ids: [id] };
+  const remove = { label: 'Delete', glyph: Trash, onPress: () => void items.remove(selection, kind) };
+  if (visiting) return <ActionBar actions={[remove]} />;
+  return (
+    <>
+      <ActionBar
+        actions={[
+          { label: 'Share', glyph: Share, onPress: () => void exports.share(selection) },
+          kind === 'photo' && {
+            label: 'Edit',
+            glyph: PencilLine,
+            onPress: () => navigator.navigate('Markup', { projectId, mediaId: id }),
+          },
+          { label: 'Details', glyph: Info, onPress: onDetails },
+          { label: 'Move', glyph: FolderInput, onPress: () => setMoving(true) },
+          remove,
+        ]}
+      />
+      {moving && (
+        <ProjectPicker
+          title="Move to"
+          exceptId={projectId}
+          onPick={(project) => void items.move(selection, project)}
+          onClose={() => setMoving(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import type { MediaItem } from '../../domain/media';
+import { formatDate, formatTime } from '../../domain/wording';
+import { Header } from '../../ui/Header';
+import { IconButton } from '../../ui/IconButton';
+import { useNavigator } from '../shared/useNavigator';
+
+export function ViewerHeader({ item, plain }: { item: MediaItem; plain: boolean }) {
+  const navigator = useNavigator();
+  const { id, projectId, capturedAt, filedAt } = item;
+  const refiled = filedAt === capturedAt ? '' : ` · Filed under ${formatDate(filedAt)}`;
+  return (
+    <Header
+      exit="Close"
+      title={formatDate(capturedAt)}
+      subtitle={formatTime(capturedAt) + refiled}
+      onExit={() => navigator.goBack()}
+    >
+      {item.kind === 'photo' && !plain && (
+        <>
+          <IconButton
+            label="Compare"
+            glyph={Columns2}
+            onPress={() => navigator.navigate('Compare', { projectId, mediaId: id })}
+          />
+          <IconButton
+            label="Shoot again"
+            glyph={Camera}
+            onPress={() => navigator.navigate('Camera', { projectId, overlayId: id }, { pop: true })}
+          />
+        </>
+      )}
+    </Header>
+  );
+}

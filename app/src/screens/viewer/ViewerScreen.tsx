@@ -1,0 +1,46 @@
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState } from 'react';
+import { listSequence, projectSequence } from '../../stores/browsing/Sequence';
+import { useStores } from '../../stores/useStores';
+import { LockGate } from '../shared/LockGate';
+import type { Routes, ScreenProps } from '../shared/routes';
+import { useLeaveWhen } from '../shared/useLeaveWhen';
+import { Viewer } from './Viewer';
+
+export const ViewerScreen = observer(function ViewerScreen({ route }: ScreenProps<'Viewer'>) {
+  const { items, library, locks } = useStores();
+  const { projectId, mediaId, from } = route.params;
+  if (from === 'camera' && locks.isClosed(projectId)) return <VisitViewer {...route.params} />;
+
+  const playlist = from === 'playlist' ? items.playlist : null;
+  async function load() {
+    if (!playlist) return projectSequence(library.items, projectId);
+    const present = new Set(await library.items.ids(projectId));
+    return listSequence(
+      library.items,
+      playlist.ids.filter((id) => present.has(id)),
+    );
+  }
+  return (
+    <LockGate projectId={projectId}>
+      {() => <Viewer key={mediaId} load={load} firstId={mediaId} mode={playlist ? 'playlist' : 'project'} />}
+    </LockGate>
+  );
+});
+
+/** The shots of this visit to Camera, for someone who has not unlocked their project. */
+function VisitViewer({ projectId, mediaId }: Routes['Viewer']) {
+  const { library, locks } = useStores();
+  const [over, setOver] = useState(false);
+  useEffect(() => locks.showVisit(() => setOver(true)), [locks]);
+  useLeaveWhen(over);
+  return (
+    !over && (
+      <Viewer
+        load={() => listSequence(library.items, library.locks.visitShots(projectId))}
+        firstId={mediaId}
+        mode="visit"
+      />
+    )
+  );
+}

@@ -1,0 +1,43 @@
+import { countOf } from '../domain/wording';
+import type { Core } from './createStores';
+import { mirror } from './mirror';
+import type { ProjectsStore } from './ProjectsStore';
+
+/** The library as a whole. */
+export class StorageStore {
+  private used;
+
+  constructor(private app: Core & { projects: ProjectsStore }) {
+    this.used = mirror(app.library.bytesUsed$);
+  }
+
+  get bytesUsed(): number {
+    return this.used.get();
+  }
+
+  async check() {
+    const { dialogs, jobs, library } = this.app;
+    const findings = await jobs.run('Checking library', (work) => library.check(work));
+    if (findings) dialogs.report('Library checked', findings);
+  }
+
+  async deleteAll() {
+    const { dialogs, jobs, library, locks, notices, projects } = this.app;
+    const itemCount = projects.all.reduce((sum, project) => sum + project.itemCount, 0);
+    const confirmed = await dialogs.confirm({
+      title: 'Delete all data?',
+      message: `This deletes ${countOf(projects.all.length, 'project')}, ${countOf(itemCount, 'item')} and your settings from this device. It cannot be undone. Your account and purchase stay.`,
+      confirmLabel: 'Delete',
+      danger: true,
+      typed: 'DELETE',
+    });
+    if (!confirmed) return;
+    const ids = projects.all.map(({ id }) => id);
+    await locks.authorised(ids, 'Delete all data', () =>
+      jobs.run('Deleting all data', async (work) => {
+        await library.deleteAll(work);
+        notices.info('All data deleted');
+      }),
+    );
+  }
+}

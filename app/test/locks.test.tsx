@@ -1,0 +1,189 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { enterPhase, find, launch, press, type } from './support/launch';
+import { gone, originals, pictures, TILE } from './support/looking';
+import { addProject } from './support/seed';
+import { testPorts } from './support/testPorts';
+
+const ROW = 'Private, 2 items, Locked';
+const COVER = 'Locked content is hidden';
+const SECRET = { note: 'Secret note', amount: { minor: 98765, currency: 'USD' } };
+
+async function launchLocked(answer, overrides) {
+  const ports = testPorts(overrides);
+  const { seeded } = await launch({
+    ports,
+    seed: (app) => addProject(app, 'Private', { photos: [SECRET, SECRET], locked: true }),
+  });
+  ports.deviceLock.answer = answer;
+  return { ports, lock: ports.deviceLock, project: seeded };
+}
+
+function expectNothingShown() {
+  expect(pictures().length).toBe(0);
+  const everywhere = { includeHiddenElements: true };
+  for (const query of [screen.queryAllByText, screen.queryAllByLabelText, screen.queryAllByDisplayValue]) {
+    expect(query(/Secret note|987\.65/, everywhere).length).toBe(0);
+  }
+}
+
+test('Locked project', async () => {
+  const { lock } = await launchLocked('cancelled');
+  await press(ROW);
+  await waitFor(() => expect(lock.prompts).toBe(1));
+  await find(ROW);
+  await gone('This project is locked');
+  expectNothingShown();
+});
+
+test.each([
+  ['the grid', []],
+  ['Viewer', [TILE]],
+  ['Details', [TILE, 'Details']],
+  ['the Move sheet', [TILE, 'Move']],
+  ['a question', [TILE, 'Delete']],
+  ['the editor', [TILE, 'Edit', 'Rotate']],
+  ['Compare', ['Select', 'Select all', 'More', 'Compare', 'Side by side']],
+  ['the Export sheet', ['More', 'Export', 'CSV']],
+])('from %s it is covered when inactive, and locked after the background', async (_, route) => {
+  const { ports, lock } = await launchLocked('passed');
+  await press(ROW);
+  await waitFor(() => expect(pictures().length).toBe(2));
+  for (const name of route) await press(name);
+  expect(lock.shielded).toBe(true);
+
+  await enterPhase(ports, 'inactive');
+  expect(screen.getByLabelText(COVER)).toBeOnTheScreen();
+  await enterPhase(ports, 'background', 'active');
+  await screen.findByText('This project is locked');
+  expectNothingShown();
+  expect(screen.queryAllByText('Delete this photo?').length).toBe(0);
+  expect([lock.prompts, lock.shielded]).toEqual([1, false]);
+});
+
+test.each([['inactive'], ['background']])(
+  'a prompt that makes the app %s is asked once, and again after leaving',
+  async (phase) => {
+    const { ports, lock } = await launchLocked(async () => {
+      ports.lifecycle.enter(phase, 'active');
+      return 'passed';
+    });
+    await press(ROW);
+    await press(TILE);
+    await press('Close');
+    await press('Back');
+    expect(lock.prompts).toBe(1);
+    expectNothingShown();
+    await press(ROW);
+    await press(TILE);
+    expect(lock.prompts).toBe(2);
+  },
+);
+
+test('a prompt that never answers can be retried, and its late answer opens nothing', async () => {
+  const late = Promise.withResolvers();
+  const { ports, lock } = await launchLocked(() => late.promise);
+  await press(ROW);
+  await waitFor(() => expect(lock.prompts).toBe(1));
+  lock.answer = 'passed';
+  await press('Unlock');
+  await waitFor(() => expect(pictures().length).toBe(2));
+  await enterPhase(ports, 'background', 'active');
+  await act(async () => late.resolve('passed'));
+  await screen.findByText('This project is locked');
+  expectNothingShown();
+});
+
+test('our own picker covers the project without locking it, unless the user stays away', async () => {
+  let awayMs = 0;
+  const { ports } = await launchLocked('passed', { now: () => new Date(Date.now() + awayMs) });
+  async function pickNothing(minutes) {
+    const picking = Promise.withResolvers();
+    ports.pickers.pickMedia = () => picking.promise;
+    await press('More');
+    await press('Import');
+    await enterPhase(ports, 'background');
+    expect(screen.getByLabelText(COVER)).toBeOnTheScreen();
+    awayMs += minutes * 60_000;
+    await enterPhase(ports, 'active');
+    await act(async () => picking.resolve([]));
+  }
+  await press(ROW);
+  await pickNothing(1);
+  await waitFor(() => expect(pictures().length).toBe(2));
+  await pickNothing(30);
+  expectNothingShown();
+});
+
+test('with authentication cancelled, nothing about it can be changed or found', async () => {
+  const { ports, lock } = await launchLocked('cancelled');
+  const refused = (count) => waitFor(() => expect(lock.prompts).toBe(count));
+  await press('Options for Private');
+  await press('Rename');
+  await type('Name', 'Mine now');
+  await press('Lock project');
+  await press('Save');
+  await refused(1);
+  await press('Cancel');
+
+  await press('Options for Private');
+  await press('Archive');
+  await refused(2);
+  await press('Options for Private');
+  await press('Delete project');
+  await press('Delete');
+  await refused(3);
+
+  await press('Search');
+  await type('Search', 'secret');
+  await screen.findByText('Nothing found');
+  expectNothingShown();
+  await press('Cancel');
+
+  await press('Settings');
+  await press('Delete all data');
+  await type('Type DELETE to confirm', 'DELETE');
+  await press('Delete');
+  await refused(4);
+
+  await launch({ ports });
+  await find(ROW);
+  expect(originals(ports)).toHaveLength(2);
+});
+
+test('Camera shows only the shots of this visit, also after they are deleted', async () => {
+  const { ports, lock, project } = await launchLocked('cancelled');
+  const loaded = jest.spyOn(ports.files, 'url');
+  async function shootAndLook() {
+    await press('Take photo');
+    await press('Last capture');
+    await screen.findByText('1 of 1');
+  }
+  await press('Open camera');
+  await shootAndLook();
+  await press('Delete');
+  await screen.findByText('Delete this photo?');
+  await press('Delete');
+
+  await shootAndLook();
+  await enterPhase(ports, 'inactive');
+  expect(screen.getByLabelText(COVER)).toBeOnTheScreen();
+  await enterPhase(ports, 'background', 'active');
+  await find('Take photo');
+  expectNothingShown();
+
+  const paths = loaded.mock.calls.join();
+  expect(paths).toContain('.jpg');
+  for (const { id } of project.items) expect(paths).not.toContain(id);
+  expect([lock.prompts, originals(ports).length]).toEqual([0, 3]);
+});
+
+test('without a screen lock it stays locked and says why, and no other can be locked', async () => {
+  await launchLocked('unavailable');
+  await press(ROW);
+  await screen.findByText(/Set one again and they will open/);
+  await press('OK');
+  expectNothingShown();
+  await press('New project');
+  await screen.findByText(/first set up a screen lock/);
+  expect(await find('Lock project')).toBeDisabled();
+});
