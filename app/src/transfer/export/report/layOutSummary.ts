@@ -44,8 +44,10 @@ export function layOutTotals(pages: Pages, items: readonly MediaItem[]) {
   }
 
   pages.add(pages.rule());
-  for (const [month, summed] of Map.groupBy(priced, ({ filedAt }) => formatMonth(monthOf(filedAt)))) {
-    addRows(month, summed, STYLE.body);
+  const months = priced.map(({ filedAt }) => monthOf(filedAt).start);
+  for (const start of new Set(months)) {
+    const inMonth = priced.filter((_, index) => months[index] === start);
+    addRows(formatMonth(monthOf(start)), inMonth, STYLE.body);
   }
   addRows('Total', priced, STYLE.strong);
   pages.y += SECTION_GAP;

@@ -1,0 +1,230 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { when } from 'mobx';
+import fs from 'node:fs';
+import path from 'node:path';
+import sharp from 'sharp';
+import { readCsv, readZip } from '../../e2e/support/readers';
+import { resizedPhoto } from '../src/domain/drawing';
+import { DiskFullError } from '../src/domain/errors';
+import { openLibrary } from '../src/library/openLibrary';
+import { createStores } from '../src/stores/createStores';
+import { filesUnder } from './standIns/nodeFiles';
+import { addProject, jpeg } from './support/seed';
+import { testPorts } from './support/testPorts';
+
+const OPTIONS = { format: 'zip', delivery: 'share', stamp: false, photosPerPage: 2, withCsv: false };
+const at = (month, day) => new Date(2025, month - 1, day, 14, 3, 23).toISOString();
+const usd = (minor) => ({ minor, currency: 'USD' });
+
+let ports, library, stores, items, selection;
+
+async function open(photos, { name = 'Kitchen Remodel', locked = false } = {}) {
+  ports = testPorts();
+  library = await openLibrary(ports, () => undefined);
+  await library.recovered;
+  const project = await addProject({ library, ports }, name, { photos, locked });
+  stores = createStores(ports, library);
+  items = project.items;
+  selection = { projectId: project.id, ids: items.map(({ id }) => id).reverse() };
+}
+
+const stored = (file) => path.join(ports.root, file);
+const lastSent = () => ports.share.sent.at(-1);
+const notice = () => stores.notices.current?.message;
+
+async function exported(options, what = selection) {
+  await stores.exports.export(what, { ...OPTIONS, ...options });
+  expect(notice()).toBeUndefined();
+  return lastSent()[0];
+}
+
+afterEach(async () => {
+  await library.close();
+  expect(filesUnder(stored('scratch'))).toEqual([]);
+});
+
+test('a selection goes to the share sheet once, under readable names and without a location', async () => {
+  const bytes = await sharp(await jpeg())
+    .withExif({ IFD3: { GPSMapDatum: 'Secretville' } })
+    .toBuffer();
+  await open([{ capturedAt: at(3, 8), bytes }, { capturedAt: at(3, 9) }, { capturedAt: at(3, 9) }]);
+
+  await Promise.all([stores.exports.share(selection), stores.exports.share(selection)]);
+
+  expect(ports.share.sent).toHaveLength(1);
+  expect(lastSent().map(({ name }) => name)).toEqual([
+    '2025-03-08 14.03.23.jpg',
+    '2025-03-09 14.03.23.jpg',
+    '2025-03-09 14.03.23 (2).jpg',
+  ]);
+  expect(lastSent()[0].bytes.includes('Secretville')).toBe(false);
+  expect(fs.readFileSync(stored(items[0].filePath)).includes('Secretville')).toBe(true);
+});
+
+test('an HDR capture leaves with its gain map', async () => {
+  const bytes = Buffer.concat([await jpeg(), await jpeg()]);
+  await open([{ bytes, hdr: true }]);
+  await stores.exports.share(selection);
+  expect(lastSent()[0].bytes).toEqual(bytes);
+});
+
+test('a drawing is shared as a JPEG under a safe name', async () => {
+  await open(1);
+  await stores.exports.shareDrawing(
+    resizedPhoto(items[0].filePath, { width: 30, height: 40 }),
+    'Before/after',
+  );
+  expect(lastSent()[0].name).toBe('Before-after.jpg');
+  expect(await sharp(lastSent()[0].bytes).metadata()).toMatchObject({ format: 'jpeg', width: 30 });
+});
+
+test('what was cropped away leaves in no share or ZIP, and only a stamp changes the rest', async () => {
+  const white = sharp({ create: { width: 400, height: 400, channels: 3, background: 'white' } });
+  await open([{ bytes: await white.extend({ right: 400, background: 'black' }).jpeg().toBuffer() }]);
+  await library.items.saveEdit(items[0].id, {
+    edit: { turns: 0, crop: { x: 0, y: 0, width: 0.45, height: 1 }, marks: [] },
+    drawing: { ...resizedPhoto(items[0].filePath, items[0]), width: 360 },
+  });
+  const zipped = async (stamp) => (await readZip((await exported({ stamp })).bytes))[0].buffer;
+  const darkRows = async (bytes) => {
+    const { data, info } = await sharp(bytes).greyscale().raw().toBuffer({ resolveWithObject: true });
+    expect(info).toMatchObject({ width: 360, height: 400 });
+    const first = data.findIndex((level) => level < 200);
+    return first < 0 ? 0 : 400 - Math.floor(first / 360);
+  };
+
+  await stores.exports.share(selection);
+  expect(await darkRows(lastSent()[0].bytes)).toBe(0);
+  expect(await darkRows(await zipped(false))).toBe(0);
+  expect(await darkRows(await zipped(true))).toBeCloseTo(40, -1);
+});
+
+test("the CSV's rows name the files in the ZIP, with exact amounts and true times", async () => {
+  const receipts = [
+    { capturedAt: at(4, 2), filedAt: at(3, 30), amount: usd(123456), note: 'Café, "Zoë"' },
+    { capturedAt: at(4, 1), amount: usd(-1010), note: '=1+1' },
+    { capturedAt: at(4, 3), amount: { minor: 500, currency: 'JPY' } },
+    { capturedAt: at(4, 4) },
+    { capturedAt: at(4, 4) },
+  ];
+  await open(receipts, { name: '12/B: Кухня' });
+
+  const csv = await exported({ format: 'csv' });
+  const entries = await readZip((await exported({ withCsv: true })).bytes);
+
+  const rows = readCsv(csv.bytes);
+  expect(entries.map(({ name }) => name)).toEqual([...rows.map(({ File }) => File), '12-B- Кухня.csv']);
+  expect(entries.at(-1).buffer.equals(csv.bytes)).toBe(true);
+  expect(entries[0].modifiedAt.toISOString()).toBe(at(4, 2));
+  expect(rows.slice(0, 4).map(Object.values)).toEqual([
+    [
+      '12-B- Кухня/2025-03-30 14.03.23.jpg',
+      '2025-03-30',
+      '1234.56',
+      'USD',
+      'Café, "Zoë"',
+      '2025-04-02 14:03:23',
+    ],
+    ['12-B- Кухня/2025-04-01 14.03.23.jpg', '2025-04-01', '-10.10', 'USD', "'=1+1", '2025-04-01 14:03:23'],
+    ['12-B- Кухня/2025-04-03 14.03.23.jpg', '2025-04-03', '500', 'JPY', '', '2025-04-03 14:03:23'],
+    ['12-B- Кухня/2025-04-04 14.03.23.jpg', '2025-04-04', '', '', '', '2025-04-04 14:03:23'],
+  ]);
+});
+
+test("a report is made with what a phone's JavaScript has, and part of a project is named by its month", async () => {
+  await open([
+    { capturedAt: at(3, 1), note: 'Кухня 台所 🔧', amount: usd(5) },
+    { capturedAt: at(3, 2) },
+    { capturedAt: at(4, 1) },
+  ]);
+  const report = await exported(
+    { format: 'pdf', photosPerPage: 1 },
+    { ...selection, ids: selection.ids.slice(1) },
+  );
+  expect(report).toMatchObject({ name: 'Kitchen Remodel 2025-03.pdf', mimeType: 'application/pdf' });
+  expect((await PDFDocument.load(new Uint8Array(report.bytes))).getPageCount()).toBe(2);
+});
+
+test.each(['zip', 'pdf'])('a missing file is named, and the %s is made of the rest', async (format) => {
+  await open(2);
+  fs.rmSync(stored(items[0].filePath));
+  expect((await exported({ format })).name).toBe(`Kitchen Remodel.${format}`);
+  expect(stores.dialogs.waiting).toMatchObject([
+    {
+      title: '1 item left out',
+      lines: [expect.stringMatching(/^2025-03-10 09.00.00.jpg: Its file is missing/)],
+    },
+  ]);
+});
+
+test.each([
+  [true, 2],
+  [false, 1],
+])('a file that may keep its location waits for an answer: %s sends %i', async (answer, count) => {
+  await open(2);
+  fs.writeFileSync(stored(items[1].filePath), 'of no known layout');
+  const sharing = stores.exports.share(selection);
+  await when(() => stores.dialogs.waiting.length > 0);
+  expect(stores.dialogs.waiting[0].message).toMatch(/^2025-03-10 09.01.00.jpg may say where it was taken/);
+  expect(ports.share.sent).toEqual([]);
+  stores.dialogs.answer(stores.dialogs.waiting[0], answer);
+  await sharing;
+  expect(lastSent()).toHaveLength(count);
+});
+
+describe.each([
+  ['zip', 'save'],
+  ['zip', 'share'],
+  ['pdf', 'save'],
+])('a %s to %s leaves nothing behind', (format, delivery) => {
+  test.each([
+    ['cancelling', () => stores.jobs.running[0].cancel(), undefined],
+    ['a full disk', () => Promise.reject(new DiskFullError()), new DiskFullError().message],
+  ])('after %s', async (_, interrupt, message) => {
+    await open(3);
+    const { paint } = ports.images;
+    let painted = 0;
+    ports.images.paint = (...request) => paint(...request).then(() => ++painted === 2 && interrupt());
+
+    await stores.exports.export(selection, { ...OPTIONS, format, delivery, stamp: true });
+
+    expect(notice()).toBe(message);
+    expect(ports.share.sent).toEqual([]);
+    expect(ports.pickers.saved.map((file) => fs.existsSync(file.path))).toEqual(
+      delivery === 'save' ? [false] : [],
+    );
+  });
+});
+
+test('nothing leaves a locked project, but an export that was authorised finishes', async () => {
+  await open(2, { locked: true });
+  library.locks.relock([selection.projectId]);
+  await stores.exports.share(selection);
+  await stores.exports.export(selection, { ...OPTIONS, format: 'csv', delivery: 'save' });
+  expect([ports.share.sent, ports.pickers.saved, notice()]).toEqual([
+    [],
+    [],
+    expect.stringMatching(/is locked/),
+  ]);
+
+  await library.locks.unlock([selection.projectId], 'Export');
+  const { pickDestination } = ports.pickers;
+  ports.pickers.pickDestination = (...request) =>
+    pickDestination(...request).finally(() => library.locks.relock([selection.projectId]));
+  await stores.exports.export(selection, { ...OPTIONS, delivery: 'save' });
+  expect(notice()).toBe('Saved Kitchen Remodel.zip');
+  expect(await readZip(fs.readFileSync(ports.pickers.saved[0].path))).toHaveLength(2);
+});
+
+test('past a limit it refuses, with a way forward', async () => {
+  await open(1);
+  const many = (length) => ({ ...selection, ids: Array.from({ length }, (_, index) => `${index}`) });
+  await stores.exports.share(many(501));
+  expect(notice()).toMatch(/up to 500 items.*export a ZIP/);
+  await stores.exports.export(many(1001), { ...OPTIONS, format: 'pdf' });
+  expect(notice()).toMatch(/up to 1,000 items.*Select a month/);
+  ports.files.free = 10;
+  await stores.exports.share(selection);
+  expect(notice()).toMatch(/needs 0.1 MB of free space/);
+  expect(ports.share.sent).toEqual([]);
+});
