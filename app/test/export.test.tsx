@@ -61,6 +61,17 @@ test('a selection goes to the share sheet once, under readable names and without
   expect(fs.readFileSync(stored(items[0].filePath)).includes('Secretville')).toBe(true);
 });
 
+test('copies kept for a late reader go at the start and when anything is deleted', async () => {
+  await open(1);
+  const sweep = jest.spyOn(ports.share, 'sweep');
+  const stop = stores.exports.start();
+  await stores.exports.share(selection);
+  expect(sweep).toHaveBeenCalledTimes(1);
+  await library.items.remove(selection);
+  expect(sweep).toHaveBeenCalledTimes(2);
+  stop();
+});
+
 test('an HDR capture leaves with its gain map', async () => {
   const bytes = Buffer.concat([await jpeg(), await jpeg()]);
   await open([{ bytes, hdr: true }]);

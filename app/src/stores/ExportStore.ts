@@ -1,3 +1,4 @@
+import { reaction } from 'mobx';
 import type { Drawing } from '../domain/drawing';
 import { UserError } from '../domain/errors';
 import {
@@ -32,9 +33,14 @@ export class ExportStore {
 
   constructor(private app: Core & { projects: ProjectsStore }) {}
 
+  /** Android's receivers read late, so their copies are kept until the next start or deletion. */
   start(): () => void {
-    this.app.notices.watch(this.app.ports.share.sweep());
-    return () => undefined;
+    const { notices, ports, projects } = this.app;
+    return reaction(
+      () => projects.all.reduce((sum, { itemCount }) => sum + itemCount, 0),
+      (count, before = Infinity) => count < before && notices.watch(ports.share.sweep()),
+      { fireImmediately: true },
+    );
   }
 
   share(selection: Selection): Promise<void> {

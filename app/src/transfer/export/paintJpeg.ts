@@ -1,5 +1,6 @@
 import type { Drawing } from '../../domain/drawing';
 import type { Bytes } from '../../formats/binary';
+import { readAll } from '../../formats/readAll';
 import type { ExportJob } from './ExportJob';
 
 export async function paintJpeg(job: ExportJob, drawing: Drawing, quality: number): Promise<Bytes> {
@@ -7,11 +8,5 @@ export async function paintJpeg(job: ExportJob, drawing: Drawing, quality: numbe
   const path = `${job.scratch}/${newId()}.jpg`;
   job.signal.throwIfAborted();
   await images.paint(drawing, { path, quality });
-  const painted = await files.open(path);
-  try {
-    return await painted.read(0, painted.size);
-  } finally {
-    painted.close();
-    await files.remove(path);
-  }
+  return readAll(files, path).finally(() => files.remove(path));
 }
