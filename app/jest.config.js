@@ -24,6 +24,7 @@ const shipsAsEsm = [
   'mobx',
   'modern-tar',
   'p-limit',
+  'p-map',
   'react-error-boundary',
   'yocto-queue',
 ];

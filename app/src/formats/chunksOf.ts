@@ -1,14 +1,11 @@
-import type { ByteSource } from '../ports/bytes';
 import type { Bytes } from './binary';
+import type { Content } from './content';
 
 /** Most photos fit in one. */
 export const CHUNK_SIZE = 8 * 2 ** 20;
 
 /** A source's bytes in order. The next chunk is read while the caller works on this one. */
-export async function* chunksOf(
-  source: Pick<ByteSource, 'size' | 'read'>,
-  signal?: AbortSignal,
-): AsyncGenerator<Bytes, void> {
+export async function* chunksOf(source: Content, signal?: AbortSignal): AsyncGenerator<Bytes, void> {
   function readFrom(offset: number) {
     if (offset >= source.size) return null;
     const length = Math.min(CHUNK_SIZE, source.size - offset);

@@ -8,7 +8,7 @@ export interface PickedFile {
   modifiedAt: string | null;
   open(): Promise<ByteSource>;
   /** Brings its bytes to a path of `Files` by the quickest way. It cannot be opened afterwards. */
-  bringTo(path: string): Promise<void>;
+  bringTo(path: string, signal: AbortSignal): Promise<void>;
   /** Removes any copy that the picker made. */
   release(): Promise<void>;
 }

@@ -1,5 +1,156 @@
+import { makeAutoObservable, observableRef } from 'mobx';
+import { UserError } from '../domain/errors';
+import { timeName } from '../domain/fileNames';
+import { countOf, formatMegabytes } from '../domain/wording';
+import type { Work } from '../domain/work';
+import type { Content } from '../formats/content';
+import type { ByteSink } from '../ports/bytes';
+import type { RestoreResult } from '../transfer/backup';
+import type { Snapshot } from '../transfer/backup/takeSnapshot';
 import type { Core } from './createStores';
 import type { ProjectsStore } from './ProjectsStore';
+
+const loadBackups = () => import('../transfer/backup');
+
+const BACKUP_FAILED = "Couldn't back up; try again";
+const RESTORE_FAILED = "Couldn't restore; try again";
+
+export interface PassphrasePrompt {
+  fileName: string;
+  /** False if it is wrong, and the prompt stays. */
+  submit: (passphrase: string) => Promise<boolean>;
+  cancel: () => void;
+}
+
 export class BackupStore {
-  constructor(readonly app: Core & { projects: ProjectsStore }) {}
+  /** A backup or a restore is running. */
+  busy = false;
+  prompt: PassphrasePrompt | null = null;
+
+  constructor(private app: Core & { projects: ProjectsStore }) {
+    makeAutoObservable<this, 'app'>(this, { app: false, prompt: observableRef });
+  }
+
+  get needsPassphrase(): boolean {
+    return this.app.projects.all.some(({ locked }) => locked);
+  }
+
+  /** Asks for the place and for authentication. True once the backup is under way. Never rejects. */
+  async start(passphrase: string | null): Promise<boolean> {
+    const { library, locks, notices, ports, projects } = this.app;
+    const [extension, mimeType] =
+      passphrase === null ? ['tar', 'application/x-tar'] : ['tar.age', 'application/octet-stream'];
+    const name = `Photo Organizer ${timeName(ports.now().toISOString())}.${extension}`;
+    let sink: ByteSink | null = null;
+    try {
+      if (passphrase === null && this.needsPassphrase)
+        throw new UserError('Locked projects need a passphrase.');
+      // First, because a browser shows its picker only just after the press.
+      sink = await locks.whileSystemUi(() => ports.pickers.pickDestination(name, mimeType));
+      if (!sink) return false;
+      const { takeSnapshot } = await loadBackups();
+      const ids = projects.all.map(({ id }) => id);
+      const snapshot = await locks.authorised(ids, 'Back up your locked projects', () =>
+        takeSnapshot(library, ports.now()),
+      );
+      if (snapshot) {
+        notices.watch(this.write({ snapshot, sink, passphrase }), BACKUP_FAILED);
+        return true;
+      }
+    } catch (failure) {
+      notices.fail(failure, BACKUP_FAILED);
+    }
+    if (sink) notices.watch(sink.abort(), BACKUP_FAILED);
+    return false;
+  }
+
+  /** Opens the system's picker. */
+  restore() {
+    this.app.notices.watch(this.restorePicked(), RESTORE_FAILED);
+  }
+
+  private async write(order: { snapshot: Snapshot; sink: ByteSink; passphrase: string | null }) {
+    const { dialogs, notices, ports, settings } = this.app;
+    const shortfall = await this.run('Backing up', BACKUP_FAILED, async (work) =>
+      (await loadBackups()).writeBackup(ports, order, work),
+    );
+    if (!shortfall) return order.sink.abort();
+    settings.change({ lastBackupAt: order.snapshot.takenAt });
+    if (shortfall.lines.length === 0) {
+      notices.info('Backup saved');
+    } else {
+      dialogs.report('Backup saved, without some items', [
+        'Their files are missing, or they were moved or deleted while the backup ran. Everything else is in it.',
+        ...shortfall.lines,
+      ]);
+    }
+  }
+
+  private async restorePicked() {
+    const { locks, ports } = this.app;
+    const file = await locks.whileSystemUi(() => ports.pickers.pickFile());
+    if (!file) return;
+    const opening = file.open();
+    await opening
+      .then((source) => this.restoreFrom(source, file.name).finally(() => source.close()))
+      .finally(() => file.release());
+  }
+
+  private async restoreFrom(source: Content, fileName: string) {
+    const { dialogs, ports } = this.app;
+    const { fits, isEncrypted, readBackup, restoreBackup } = await loadBackups();
+    const archive = (await isEncrypted(source)) ? await this.unlock(source, fileName) : source;
+    if (!archive) return;
+    await this.run('Restoring', RESTORE_FAILED, async (work) => {
+      const backup = await readBackup(ports.cryptography, archive);
+      const obstacles = [
+        backup.isCutOff && {
+          title: 'This backup is cut off',
+          message:
+            'The end of the file is missing, perhaps because a copy was interrupted. Copy it again if you can.',
+          confirmLabel: 'Restore what is left',
+        },
+        !(await fits(this.app, backup, work.signal)) && {
+          title: 'Not enough space',
+          message: `This backup holds ${formatMegabytes(backup.size)}, which is more than this device has room for. Free some space and try again.`,
+          confirmLabel: 'Restore what fits',
+        },
+      ];
+      for (const obstacle of obstacles) if (obstacle && !(await dialogs.confirm(obstacle))) return;
+      this.tell(await restoreBackup(this.app, backup, work));
+    });
+  }
+
+  /** Null if the user gives up. */
+  private async unlock(source: Content, fileName: string): Promise<Content | null> {
+    const { unlockBackup } = await loadBackups();
+    const { promise, resolve } = Promise.withResolvers<Content | null>();
+    const submit = async (passphrase: string) => {
+      const archive = await unlockBackup(this.app.ports.cryptography, source, passphrase);
+      if (archive) resolve(archive);
+      return archive !== null;
+    };
+    this.set({ prompt: { fileName, submit, cancel: () => resolve(null) } });
+    return promise.finally(() => this.set({ prompt: null }));
+  }
+
+  private tell({ added, alreadyHere, withoutEdit, shortfall: { lines } }: RestoreResult) {
+    const skipped = alreadyHere > 0 ? `; skipped ${alreadyHere.toLocaleString()} already here` : '';
+    const summary = `Restored ${countOf(added, 'item')}${skipped}`;
+    const problems = [
+      ...(withoutEdit > 0 ? [`${countOf(withoutEdit, 'photo')} came back as shot, without the edits.`] : []),
+      ...(lines.length > 0 ? ['These are damaged or missing in the backup:', ...lines] : []),
+    ];
+    if (problems.length === 0) this.app.notices.info(summary);
+    else this.app.dialogs.report("Couldn't restore everything", [`${summary}.`, ...problems]);
+  }
+
+  private run<T>(title: string, fallback: string, task: (work: Work) => Promise<T>) {
+    this.set({ busy: true });
+    return this.app.jobs.run(title, task, fallback).finally(() => this.set({ busy: false }));
+  }
+
+  private set(state: Partial<Pick<BackupStore, 'busy' | 'prompt'>>) {
+    Object.assign(this, state);
+  }
 }

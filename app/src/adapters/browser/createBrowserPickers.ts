@@ -19,10 +19,10 @@ export function createBrowserPickers(files: Files): Pickers {
     size: file.size,
     modifiedAt: new Date(file.lastModified).toISOString(),
     open: () => Promise.resolve(blobSource(file)),
-    async bringTo(path) {
+    async bringTo(path, signal) {
       const sink = await files.create(path);
       try {
-        for await (const chunk of chunksOf(blobSource(file))) await sink.write(chunk);
+        for await (const chunk of chunksOf(blobSource(file), signal)) await sink.write(chunk);
       } finally {
         await sink.close();
       }

@@ -1,0 +1,89 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { observer } from 'mobx-react-lite';
+import { useController, useForm } from 'react-hook-form';
+import { backupFormSchema } from '../../domain/passphrase';
+import { countOf } from '../../domain/wording';
+import { useStores } from '../../stores/useStores';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { FormField } from '../../ui/FormField';
+import { Section } from '../../ui/Section';
+import { Sheet } from '../../ui/Sheet';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { Text } from '../../ui/Text';
+import { useDiscardGuard } from '../shared/useDiscardGuard';
+
+const REQUIRED = 'You have a locked project, so the backup needs a passphrase.';
+const OPTIONAL = 'Without one, anyone who has the file can see your photos.';
+
+export const BackupSheet = observer(function BackupSheet({ onClose }: { onClose: () => void }) {
+  const { backups, projects } = useStores();
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    defaultValues: { protect: backups.needsPassphrase, passphrase: '', repeated: '' },
+    resolver: valibotResolver(backupFormSchema),
+  });
+  const { field: protect } = useController({ control, name: 'protect' });
+  const dismiss = useDiscardGuard(Boolean(formState.dirtyFields.passphrase), onClose);
+
+  const submit = handleSubmit(async ({ passphrase }) => {
+    if (await backups.start(passphrase)) onClose();
+  });
+  const start = () => {
+    if (!formState.isSubmitting) void submit();
+  };
+  const itemCount = projects.all.reduce((sum, project) => sum + project.itemCount, 0);
+  const secret = {
+    control,
+    secureTextEntry: true,
+    autoCapitalize: 'none',
+    autoComplete: 'new-password',
+  } as const;
+
+  return (
+    <Sheet
+      title="Back up everything"
+      onClose={dismiss}
+      actions={
+        <ButtonRow>
+          <Button kind="plain" label="Cancel" onPress={onClose} />
+          <Button label="Back up" busy={formState.isSubmitting} onPress={start} />
+        </ButtonRow>
+      }
+    >
+      <Text tone="secondary">
+        {`Saves ${countOf(projects.all.length, 'project')} and ${countOf(itemCount, 'item')} as one file, in a place that you choose.`}
+      </Text>
+      <Section footnote={backups.needsPassphrase ? REQUIRED : OPTIONAL}>
+        <SwitchRow
+          label="Use a passphrase"
+          glyph={KeyRound}
+          disabled={backups.needsPassphrase}
+          on={protect.value}
+          onChange={protect.onChange}
+        />
+      </Section>
+      {protect.value && (
+        <>
+          <FormField
+            {...secret}
+            name="passphrase"
+            label="Passphrase"
+            hint="Write it down. Nobody can open the backup without it."
+            autoFocus
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('repeated')}
+          />
+          <FormField
+            {...secret}
+            name="repeated"
+            label="Repeat passphrase"
+            enterKeyHint="done"
+            onSubmitEditing={start}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+});

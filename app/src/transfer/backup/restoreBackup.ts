@@ -1,0 +1,134 @@
+import { firstValueFrom } from 'rxjs';
+import { UnreadableMediaError } from '../../domain/errors';
+import type { Work } from '../../domain/work';
+import { chunksOf } from '../../formats/chunksOf';
+import { nullIfDamaged } from '../../formats/DamagedError';
+import type { Library } from '../../library/Library';
+import type { Ports } from '../../ports/Ports';
+import { inParallel } from '../inParallel';
+import { leavesRoom, needRoom } from '../needRoom';
+import { sha256Of } from '../sha256Of';
+import type { Manifest } from './format';
+import type { BackedUpItem, Backup, ListedFile } from './readBackup';
+import { Shortfall } from './Shortfall';
+
+const ITEMS_AT_ONCE = 6;
+
+interface Target {
+  library: Library;
+  ports: Pick<Ports, 'files' | 'cryptography'>;
+}
+
+export interface RestoreResult {
+  added: number;
+  alreadyHere: number;
+  /** Added as they were shot, because their edited copy is damaged. */
+  withoutEdit: number;
+  shortfall: Shortfall;
+}
+
+const sizeOf = ({ files }: BackedUpItem) =>
+  Object.values(files).reduce((sum, file) => sum + (file?.size ?? 0), 0);
+
+async function* itemsOf({ intake }: Library, backup: Backup, signal: AbortSignal) {
+  for await (const items of backup.items(signal)) {
+    const known = await intake.known(items.map(({ record }) => record.id));
+    for (const item of items) yield { ...item, isKnown: known.has(item.record.id) };
+  }
+}
+
+/** Whether there is room for the items that the library does not have yet. */
+export async function fits(
+  { library, ports }: Target,
+  backup: Backup,
+  signal: AbortSignal,
+): Promise<boolean> {
+  const free = await ports.files.freeBytes();
+  if (leavesRoom(free, backup.size)) return true;
+  let needed = 0;
+  for await (const item of itemsOf(library, backup, signal)) {
+    if (!item.isKnown && !leavesRoom(free, (needed += sizeOf(item)))) return false;
+  }
+  return true;
+}
+
+async function mergeProjects(library: Library, { projects }: Manifest) {
+  for (const { itemCount, ...project } of projects) await library.projects.merge(project);
+}
+
+/** Adds what the library lacks and overwrites nothing, so running it again finishes an interrupted one. */
+export async function restoreBackup(
+  { library, ports }: Target,
+  backup: Backup,
+  work: Work,
+): Promise<RestoreResult> {
+  const { manifest } = backup;
+  const result = { added: 0, alreadyHere: 0, withoutEdit: 0, shortfall: new Shortfall(manifest) };
+  let bytesDone = 0;
+  const advance = (bytes: number) => work.progress((bytesDone += bytes), backup.size);
+
+  /** Leaves nothing at the path unless the checksum is right. */
+  async function extract(file: ListedFile | undefined, path: string): Promise<boolean> {
+    if (!file) return false;
+    const sink = await ports.files.create(path);
+    let isSound = false;
+    try {
+      const sha256 = await sha256Of(ports.cryptography, chunksOf(file, work.signal), (chunk) => {
+        advance(chunk.length);
+        return sink.write(chunk);
+      }).catch(nullIfDamaged);
+      isSound = sha256 === file.sha256;
+      return isSound;
+    } finally {
+      await (isSound ? sink.close() : sink.abort());
+    }
+  }
+
+  async function restoreItem({ record, files }: BackedUpItem, scratch: string) {
+    const { id, projectId, format, capturedAt, file, thumbnail, edited, ...facts } = record;
+    const staged = library.intake.stage({ id, projectId, format, capturedAt, origin: 'copy' });
+    try {
+      if (!(await extract(files.original, staged.filePath))) return;
+      const filePath = `${scratch}/${id}.jpg`;
+      const copy =
+        edited && files.edited && (await extract(files.edited, filePath))
+          ? {
+              width: edited.width,
+              height: edited.height,
+              edit: edited.edit,
+              filePath,
+              sizeBytes: files.edited.size,
+            }
+          : null;
+      // The library makes an edited photo's thumbnail itself, and a missing one when it is first needed.
+      if (!edited) await extract(files.thumbnail, staged.thumbPath);
+      await library.intake.add(staged, { ...facts, edited: copy });
+      result.added++;
+      if (edited && !copy) result.withoutEdit++;
+      result.shortfall.found(projectId);
+    } catch (failure) {
+      await library.intake.discard(staged);
+      // It was already damaged when it was backed up.
+      if (!(failure instanceof UnreadableMediaError)) throw failure;
+    }
+  }
+
+  const isNewInstall = (await firstValueFrom(library.projects.all$)).length === 0;
+  // Before any item, so that each arrives behind its lock.
+  await mergeProjects(library, manifest);
+  if (isNewInstall) await library.settings.update({ ...manifest.settings, lastBackupAt: manifest.createdAt });
+
+  await library.withScratch((scratch) =>
+    inParallel(itemsOf(library, backup, work.signal), ITEMS_AT_ONCE, async (item) => {
+      if (item.isKnown) {
+        result.alreadyHere++;
+        result.shortfall.found(item.record.projectId);
+        advance(sizeOf(item));
+      } else {
+        await needRoom(ports.files, sizeOf(item));
+        await restoreItem(item, scratch);
+      }
+    }),
+  );
+  return result;
+}

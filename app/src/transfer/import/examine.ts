@@ -1,0 +1,48 @@
+import { UserError } from '../../domain/errors';
+import { MEDIA_FORMATS, type MediaFormat } from '../../domain/media';
+import { MEGABYTE } from '../../domain/wording';
+import { isCutOff } from '../../formats/isCutOff';
+import { parseShotDate } from '../../formats/parseShotDate';
+import { probeVideo } from '../../formats/probeVideo';
+import { readPhotoTags } from '../../formats/readPhotoTags';
+import { sniffFormat } from '../../formats/sniffFormat';
+import type { ByteSource } from '../../ports/bytes';
+import type { PickedFile } from '../../ports/Pickers';
+
+// Phones make photos of up to 200 megapixels, and 4K ProRes video of about 6 GB a minute.
+const MAX_MEGAPIXELS = 250;
+const SIZE_LIMITS = {
+  photo: { bytes: 250 * MEGABYTE, words: '250 MB' },
+  video: { bytes: 500_000 * MEGABYTE, words: '500 GB' },
+};
+
+/** A time without an offset may come from a zone that is ahead of the device's. */
+const CLOCK_SLACK_MS = 26 * 3_600_000;
+
+/** What a file is and when it was shot, without decoding it. Throws the reason if it cannot come in. */
+export async function examine(
+  file: PickedFile,
+  source: ByteSource,
+  now: Date,
+): Promise<{ format: MediaFormat; capturedAt: string }> {
+  if (source.size === 0) throw new UserError('The file is empty.');
+  const format = await sniffFormat(source);
+  if (!format) throw new UserError('It is not a JPEG, PNG, WebP, HEIC, MP4, MOV or WebM file.');
+  const { kind } = MEDIA_FORMATS[format];
+  const limit = SIZE_LIMITS[kind];
+  if (source.size > limit.bytes) throw new UserError(`It is over the limit of ${limit.words} for a ${kind}.`);
+  if (await isCutOff(source, format)) throw new UserError('The file is damaged: its end is cut off.');
+
+  const { shotAt, pixels } =
+    kind === 'photo'
+      ? await readPhotoTags(source)
+      : { shotAt: (await probeVideo(source)).createdAt, pixels: 0 };
+  if (pixels > MAX_MEGAPIXELS * 1e6)
+    throw new UserError(`It is over the limit of ${MAX_MEGAPIXELS} megapixels.`);
+
+  // Messengers strip the tags, but put the day in the name.
+  const capturedAt = [shotAt, parseShotDate(file.name), file.modifiedAt].find(
+    (time) => time && Date.parse(time) !== 0 && Date.parse(time) < now.getTime() + CLOCK_SLACK_MS,
+  );
+  return { format, capturedAt: capturedAt ?? now.toISOString() };
+}
