@@ -20,6 +20,7 @@ const shipsAsEsm = [
   '@noble',
   '@scure',
   'age-encryption',
+  'country-to-currency',
   'lucide-react-native',
   'mobx',
   'modern-tar',
