@@ -21,7 +21,7 @@ export function Blink() {
       dim.set(1);
       dim.set(withTiming(0, BLINK));
     };
-    return reaction(() => capture.lastShotAt, blink);
+    return reaction(() => capture.shotsFired, blink);
   }, [capture, dim]);
   const dimmed = useAnimatedStyle(() => ({ opacity: Math.ceil(dim.get()) }));
   return <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: overPicture.scrim }, dimmed]} />;

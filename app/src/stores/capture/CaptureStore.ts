@@ -35,7 +35,7 @@ export class CaptureStore {
   readonly clip;
   readonly last;
   readonly countdown = new Countdown();
-  lastShotAt: number | null = null;
+  shotsFired = 0;
   private activeProjectId: string | null = null;
   private underWay = { capturing: 0, saving: 0 };
   private failure: Notice | null = null;
@@ -113,7 +113,7 @@ export class CaptureStore {
     if (!this.canShoot || !project || !viewfinder.live) return;
     // Neither is worth a message of its own: a shot that cannot be saved says so.
     void Promise.allSettled([
-      this.lastShotAt === null && ports.files.requestPersistence(),
+      this.shotsFired++ === 0 && ports.files.requestPersistence(),
       this.underWay.capturing === 0 && library.projects.markUsed(project.id),
     ]);
     this.capture(viewfinder.live, project.id).catch((failure: unknown) => {
@@ -126,7 +126,7 @@ export class CaptureStore {
     const { library, notices, ports } = this.app;
     const isPhoto = this.controls.mode === 'photo';
     const format = isPhoto ? 'jpg' : ports.camera.clipFormat;
-    const staged = library.intake.stage({ projectId, format, capturedAt: this.stamp(), origin: 'capture' });
+    const staged = library.intake.stage({ projectId, format, capturedAt: ports.now().toISOString(), origin: 'capture' });
     if (isPhoto && live.adjusting) {
       await when(() => !live.adjusting, { timeout: ADJUSTING_PATIENCE_MS }).catch(() => undefined);
     }
@@ -181,13 +181,6 @@ export class CaptureStore {
       await when(() => !inBackground());
       return this.inspectClip(staged);
     }
-  }
-
-  /** Items are ordered by their time, so two presses in one millisecond must not share it. */
-  private stamp(): string {
-    const now = this.app.ports.now().getTime();
-    this.lastShotAt = now === this.lastShotAt ? now + 1 : now;
-    return new Date(this.lastShotAt).toISOString();
   }
 
   private during<T>(step: 'capturing' | 'saving', work: Promise<T>): Promise<T> {
