@@ -1,15 +1,15 @@
 import { createBrowserPorts } from '@photo-organizer/app/src/adapters/browser/createBrowserPorts';
-import { createApp } from '@photo-organizer/app/src/createApp';
+import { createBrowserTokenStore } from '@photo-organizer/app/src/adapters/browser/createBrowserTokenStore';
 import { registerRootComponent } from 'expo';
 import { createDevCamera } from './camera/createDevCamera';
+import { createDevApp } from './createDevApp';
 import { withStandInLock } from './withStandInLock';
 
 const device = createBrowserPorts();
 
 registerRootComponent(
-  createApp({
-    ...device,
-    camera: createDevCamera(device.files),
-    deviceLock: withStandInLock(device.deviceLock),
-  }),
+  createDevApp(
+    { ...device, camera: createDevCamera(device.files), deviceLock: withStandInLock(device.deviceLock) },
+    createBrowserTokenStore,
+  ),
 );

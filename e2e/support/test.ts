@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { AppPage } from './AppPage';
+import { isStray } from './isStray';
 import { serve } from './serve';
 
 export { expect };
@@ -10,14 +11,19 @@ export const test = base.extend({
   /** Matches the console lines that a test provokes on purpose. */
   expectedConsole: [/$^/, { option: true }],
 
-  async baseURL({ build }, provide) {
-    const site = await serve(build);
+  /** By default the server that all tests share, which has no ads. */
+  apiUrl: process.env.SHARED_API_URL ?? '',
+
+  async baseURL({ build, apiUrl }, provide) {
+    const site = await serve(build, build, apiUrl);
     await provide(site.url);
     site.close();
   },
 
-  /** The app, open on Projects. Any other warning or error in its console fails the test. */
-  async app({ page, expectedConsole }, provide) {
+  /** The app, open on Projects. Any other warning or error in its console fails the test, as does a stray request. */
+  async app({ page, baseURL, expectedConsole }, provide) {
+    const strays = [];
+    page.on('request', (request) => isStray(request, baseURL) && strays.push(request.url()));
     const complaints = [];
     page.on('pageerror', (error) => complaints.push(error.stack ?? error.message));
     page.on('console', (line) => ['warning', 'error'].includes(line.type()) && complaints.push(line.text()));
@@ -25,5 +31,6 @@ export const test = base.extend({
     await app.open();
     await provide(app);
     expect(complaints.filter((line) => !expectedConsole.test(line))).toEqual([]);
+    expect(strays).toEqual([]);
   },
 });

@@ -1,13 +1,10 @@
 import type { Core } from '../createStores';
-import { mirror } from '../mirror';
+import { AccountStore } from './AccountStore';
+import { PlanStore } from './PlanStore';
+import { PurchaseStore } from './PurchaseStore';
+
 export function createAccountStores(app: Core) {
-  const entitlement = mirror(app.library.entitlement.value$);
-  return {
-    plan: {
-      get isPremium() {
-        return entitlement.get().plan === 'premium';
-      },
-      start: () => () => undefined,
-    },
-  };
+  const account = new AccountStore(app);
+  const plan = new PlanStore(app, account);
+  return { account, plan, purchase: new PurchaseStore(app, account, plan) };
 }

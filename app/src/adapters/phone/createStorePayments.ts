@@ -1,0 +1,97 @@
+import { PREMIUM_PRODUCT_ID } from '@photo-organizer/api';
+import * as Iap from 'expo-iap';
+import * as v from 'valibot';
+import { UserError } from '../../domain/errors';
+import type { Payment, PaymentService, Unpaid } from '../../ports/PaymentService';
+
+const UNPAID: Record<string, Unpaid> = {
+  [Iap.ErrorCode.UserCancelled]: 'cancelled',
+  [Iap.ErrorCode.DeferredPayment]: 'pending',
+  [Iap.ErrorCode.Pending]: 'pending',
+  [Iap.ErrorCode.PurchaseError]: 'declined',
+  // Once connected, this is Google Play's answer when it cannot charge the user.
+  [Iap.ErrorCode.BillingUnavailable]: 'declined',
+};
+
+function storeFailed(cause: unknown): never {
+  throw new UserError("Couldn't reach the store. Check that you're signed in to it, and try again.", {
+    cause,
+  });
+}
+
+function unpaidBy(failure: unknown): Unpaid {
+  return (v.is(v.object({ code: v.string() }), failure) && UNPAID[failure.code]) || storeFailed(failure);
+}
+
+function paymentOf(purchase: Iap.Purchase, finished = false): Payment | null {
+  const { productId, purchaseState, purchaseToken, store } = purchase;
+  if (productId !== PREMIUM_PRODUCT_ID || purchaseState !== 'purchased' || !purchaseToken) return null;
+  return {
+    confirmation: { store: store === 'apple' ? 'app-store' : 'google-play', proof: purchaseToken },
+    finished,
+    finish: () => Iap.finishTransaction({ purchase, isConsumable: false }),
+  };
+}
+
+/** The App Store does not say. It sends unfinished purchases to the listener at each start instead. */
+const isFinished = (purchase: Iap.Purchase) =>
+  !('isAcknowledgedAndroid' in purchase) || purchase.isAcknowledgedAndroid === true;
+
+/** The App Store or Google Play. */
+export function createStorePayments(): PaymentService {
+  let paying = false;
+
+  // Connecting again costs nothing while connected, and mends a connection that the store has dropped.
+  const ask = <T>(question: () => Promise<T>) => Iap.initConnection().then(question).catch(storeFailed);
+
+  async function price() {
+    const products = await ask(() => Iap.fetchProducts({ skus: [PREMIUM_PRODUCT_ID], type: 'in-app' }));
+    if (!products?.[0]) throw new UserError("Premium isn't on sale in this store.");
+    return products[0].displayPrice;
+  }
+
+  function openSheet(orderId: string): Promise<Iap.Purchase> {
+    const { promise, resolve, reject } = Promise.withResolvers<Iap.Purchase>();
+    const listeners = [Iap.purchaseUpdatedListener(resolve), Iap.purchaseErrorListener(reject)];
+    paying = true;
+    Iap.requestPurchase({
+      type: 'in-app',
+      request: {
+        apple: { sku: PREMIUM_PRODUCT_ID, appAccountToken: orderId },
+        google: { skus: [PREMIUM_PRODUCT_ID], obfuscatedAccountId: orderId, obfuscatedProfileId: orderId },
+      },
+    }).then((result) => {
+      // iOS tells no listener of a transaction that it has told of before.
+      const [purchase] = [result].flat();
+      if (purchase) resolve(purchase);
+    }, reject);
+    return promise.finally(() => {
+      paying = false;
+      for (const listener of listeners) listener.remove();
+    });
+  }
+
+  return {
+    price,
+    sync: () => ask(() => Iap.restorePurchases()),
+
+    async pay(orderId) {
+      // Google Play sells only a product that has been fetched.
+      await price();
+      return openSheet(orderId).then((purchase) => paymentOf(purchase) ?? 'pending', unpaidBy);
+    },
+
+    async held() {
+      const purchases = await ask(() => Iap.getAvailablePurchases());
+      return purchases.map((purchase) => paymentOf(purchase, isFinished(purchase))).find(Boolean) ?? null;
+    },
+
+    onPayment(listener) {
+      const subscription = Iap.purchaseUpdatedListener((purchase) => {
+        const payment = paymentOf(purchase);
+        if (payment && !paying) listener(payment);
+      });
+      return () => subscription.remove();
+    },
+  };
+}

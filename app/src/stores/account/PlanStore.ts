@@ -1,0 +1,113 @@
+import { concatMap, filter, interval, map, merge, Observable, startWith, switchMap } from 'rxjs';
+import {
+  counted,
+  FREE_ENTITLEMENT,
+  GRACE_DAYS,
+  hasLapsed,
+  isCheckDue,
+  verified,
+  type Verdict,
+} from '../../domain/entitlement';
+import { UserError } from '../../domain/errors';
+import type { Payment } from '../../ports/PaymentService';
+import type { Core } from '../createStores';
+import { mirror } from '../mirror';
+import type { AccountStore } from './AccountStore';
+
+const REVIEW_EVERY_MS = 60 * 60 * 1000;
+
+/** The user did not ask for this work, and the next review tries it again. */
+function tryLater(failure: unknown) {
+  if (!(failure instanceof UserError)) console.warn(failure);
+}
+
+/** The plan as this device knows it, kept in step with the server in the background. */
+export class PlanStore {
+  private stored;
+
+  constructor(
+    private app: Core,
+    private account: AccountStore,
+  ) {
+    this.stored = mirror(app.library.entitlement.value$);
+  }
+
+  get isPremium(): boolean {
+    return this.stored.get().plan === 'premium';
+  }
+
+  get purchasedAt(): string | null {
+    return this.stored.get().purchasedAt;
+  }
+
+  /** Reviews the plan, one review at a time, whenever something may have changed it. */
+  start(): () => void {
+    const { lifecycle, payments } = this.app.ports;
+    const phases$ = new Observable((to) => lifecycle.onChange((phase) => to.next(phase)));
+    const arrivals$ = new Observable<Payment>((to) => payments?.onPayment((payment) => to.next(payment)));
+    const wakes$ = merge(phases$.pipe(filter((phase) => phase === 'active')), interval(REVIEW_EVERY_MS));
+    const reviews = this.account.followed$
+      .pipe(
+        switchMap(() => merge(arrivals$, wakes$.pipe(map(() => null))).pipe(startWith(null))),
+        concatMap((arrival) => this.review(arrival)),
+      )
+      .subscribe();
+    return () => reviews.unsubscribe();
+  }
+
+  /** Asks the server now, however recent the last check. */
+  check(): Promise<void> {
+    return this.accept((token) => this.app.ports.purchaseApi.entitlement(token));
+  }
+
+  /** Has the server record a payment, and only then tells the store. */
+  async redeem(payment: Payment, orderId?: string) {
+    const { purchaseApi } = this.app.ports;
+    await this.accept(async (token) =>
+      purchaseApi.confirm(token, orderId ?? (await purchaseApi.openOrder(token)), payment.confirmation),
+    );
+    if (!payment.finished) payment.finish().catch(tryLater);
+  }
+
+  private async review(arrival: Payment | null) {
+    const { current, isOnline } = this.account;
+    const wasPremium = this.isPremium;
+    if (current && isOnline) {
+      if (isCheckDue(this.upToNow, current.uid)) await this.check().catch(tryLater);
+      await this.finishPayment(arrival).catch(tryLater);
+      if (wasPremium && !this.isPremium && this.account.current)
+        this.app.notices.info('Premium has ended for this account. Your projects are all still here.');
+    }
+    await this.countGrace().catch(tryLater);
+  }
+
+  /** For a payment that was cut short, or that cleared later. */
+  private async finishPayment(arrival: Payment | null) {
+    const payment = arrival ?? (await this.app.ports.payments?.held());
+    const wasPremium = this.isPremium;
+    if (!payment || (payment.finished && wasPremium)) return;
+    await this.redeem(payment);
+    if (!wasPremium && this.isPremium) this.app.notices.info('Your purchase is complete.');
+  }
+
+  private async countGrace() {
+    if (!this.isPremium) return;
+    const { entitlement } = this.app.library;
+    const { unverifiedMs, countedAt } = this.upToNow;
+    if (!hasLapsed(this.upToNow)) return entitlement.update({ unverifiedMs, countedAt });
+    await entitlement.update(FREE_ENTITLEMENT);
+    this.app.notices.info(`Premium couldn't be checked for ${GRACE_DAYS} days. Restore it in Settings.`);
+  }
+
+  private get upToNow() {
+    return counted(this.stored.get(), this.app.ports.now());
+  }
+
+  private async accept(ask: (token: string) => Promise<Verdict>) {
+    const asker = this.account.current?.uid;
+    const verdict = await ask(await this.account.token());
+    // The user may have signed out, or in as another, while the server answered.
+    if (!asker || asker !== this.account.current?.uid) return;
+    await this.app.library.entitlement.update(verified(verdict, asker, this.app.ports.now()));
+  }
+}
