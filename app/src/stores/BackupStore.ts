@@ -6,7 +6,6 @@ import type { Work } from '../domain/work';
 import type { Content } from '../formats/content';
 import type { ByteSink } from '../ports/bytes';
 import type { RestoreResult } from '../transfer/backup';
-import type { Snapshot } from '../transfer/backup/takeSnapshot';
 import type { Core } from './createStores';
 import type { ProjectsStore } from './ProjectsStore';
 
@@ -48,13 +47,16 @@ export class BackupStore {
       // First, because a browser shows its picker only just after the press.
       sink = await locks.whileSystemUi(() => ports.pickers.pickDestination(name, mimeType));
       if (!sink) return false;
-      const { takeSnapshot } = await loadBackups();
+      const { takeSnapshot, writeBackup } = await loadBackups();
       const ids = projects.all.map(({ id }) => id);
       const snapshot = await locks.authorised(ids, 'Back up your locked projects', () =>
         takeSnapshot(library, ports.now()),
       );
       if (snapshot) {
-        notices.watch(this.write({ snapshot, sink, passphrase }), BACKUP_FAILED);
+        const order = { snapshot, sink, passphrase };
+        void this.run('Backing up', BACKUP_FAILED, async (work) =>
+          this.backedUp(snapshot.takenAt, (await writeBackup(ports, order, work)).lines),
+        );
         return true;
       }
     } catch (failure) {
@@ -69,19 +71,15 @@ export class BackupStore {
     this.app.notices.watch(this.restorePicked(), RESTORE_FAILED);
   }
 
-  private async write(order: { snapshot: Snapshot; sink: ByteSink; passphrase: string | null }) {
-    const { dialogs, notices, ports, settings } = this.app;
-    const shortfall = await this.run('Backing up', BACKUP_FAILED, async (work) =>
-      (await loadBackups()).writeBackup(ports, order, work),
-    );
-    if (!shortfall) return order.sink.abort();
-    settings.change({ lastBackupAt: order.snapshot.takenAt });
-    if (shortfall.lines.length === 0) {
+  private backedUp(lastBackupAt: string, leftOut: string[]) {
+    const { dialogs, notices, settings } = this.app;
+    settings.change({ lastBackupAt });
+    if (leftOut.length === 0) {
       notices.info('Backup saved');
     } else {
       dialogs.report('Backup saved, without some items', [
         'Their files are missing, or they were moved or deleted while the backup ran. Everything else is in it.',
-        ...shortfall.lines,
+        ...leftOut,
       ]);
     }
   }
@@ -117,24 +115,24 @@ export class BackupStore {
         },
       ];
       for (const obstacle of obstacles) if (obstacle && !(await dialogs.confirm(obstacle))) return;
-      this.tell(await restoreBackup(this.app, backup, work));
+      this.restored(await restoreBackup(this.app, backup, work));
     });
   }
 
   /** Null if the user gives up. */
   private async unlock(source: Content, fileName: string): Promise<Content | null> {
     const { unlockBackup } = await loadBackups();
-    const { promise, resolve } = Promise.withResolvers<Content | null>();
-    const submit = async (passphrase: string) => {
-      const archive = await unlockBackup(this.app.ports.cryptography, source, passphrase);
-      if (archive) resolve(archive);
-      return archive !== null;
-    };
-    this.set({ prompt: { fileName, submit, cancel: () => resolve(null) } });
-    return promise.finally(() => this.set({ prompt: null }));
+    return new Promise<Content | null>((resolve) => {
+      const submit = async (passphrase: string) => {
+        const archive = await unlockBackup(this.app.ports.cryptography, source, passphrase);
+        if (archive) resolve(archive);
+        return archive !== null;
+      };
+      this.set({ prompt: { fileName, submit, cancel: () => resolve(null) } });
+    }).finally(() => this.set({ prompt: null }));
   }
 
-  private tell({ added, alreadyHere, withoutEdit, shortfall: { lines } }: RestoreResult) {
+  private restored({ added, alreadyHere, withoutEdit, shortfall: { lines } }: RestoreResult) {
     const skipped = alreadyHere > 0 ? `; skipped ${alreadyHere.toLocaleString()} already here` : '';
     const summary = `Restored ${countOf(added, 'item')}${skipped}`;
     const problems = [
@@ -145,7 +143,7 @@ export class BackupStore {
     else this.app.dialogs.report("Couldn't restore everything", [`${summary}.`, ...problems]);
   }
 
-  private run<T>(title: string, fallback: string, task: (work: Work) => Promise<T>) {
+  private run(title: string, fallback: string, task: (work: Work) => Promise<void>) {
     this.set({ busy: true });
     return this.app.jobs.run(title, task, fallback).finally(() => this.set({ busy: false }));
   }

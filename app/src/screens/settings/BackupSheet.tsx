@@ -5,14 +5,11 @@ import { useController, useForm } from 'react-hook-form';
 import { backupFormSchema } from '../../domain/passphrase';
 import { countOf } from '../../domain/wording';
 import { useStores } from '../../stores/useStores';
-import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
 import { FormField } from '../../ui/FormField';
 import { Section } from '../../ui/Section';
-import { Sheet } from '../../ui/Sheet';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
-import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { FormSheet } from '../shared/FormSheet';
 
 const REQUIRED = 'You have a locked project, so the backup needs a passphrase.';
 const OPTIONAL = 'Without one, anyone who has the file can see your photos.';
@@ -24,7 +21,6 @@ export const BackupSheet = observer(function BackupSheet({ onClose }: { onClose:
     resolver: valibotResolver(backupFormSchema),
   });
   const { field: protect } = useController({ control, name: 'protect' });
-  const dismiss = useDiscardGuard(Boolean(formState.dirtyFields.passphrase), onClose);
 
   const submit = handleSubmit(async ({ passphrase }) => {
     if (await backups.start(passphrase)) onClose();
@@ -41,15 +37,12 @@ export const BackupSheet = observer(function BackupSheet({ onClose }: { onClose:
   } as const;
 
   return (
-    <Sheet
+    <FormSheet
       title="Back up everything"
-      onClose={dismiss}
-      actions={
-        <ButtonRow>
-          <Button kind="plain" label="Cancel" onPress={onClose} />
-          <Button label="Back up" busy={formState.isSubmitting} onPress={start} />
-        </ButtonRow>
-      }
+      onClose={onClose}
+      submitLabel="Back up"
+      state={{ isDirty: Boolean(formState.dirtyFields.passphrase), isSubmitting: formState.isSubmitting }}
+      onSubmit={start}
     >
       <Text tone="secondary">
         {`Saves ${countOf(projects.all.length, 'project')} and ${countOf(itemCount, 'item')} as one file, in a place that you choose.`}
@@ -84,6 +77,6 @@ export const BackupSheet = observer(function BackupSheet({ onClose }: { onClose:
           />
         </>
       )}
-    </Sheet>
+    </FormSheet>
   );
 });

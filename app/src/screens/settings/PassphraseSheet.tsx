@@ -3,11 +3,9 @@ import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import type { PassphrasePrompt } from '../../stores/BackupStore';
 import { useStores } from '../../stores/useStores';
-import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
 import { FormField } from '../../ui/FormField';
-import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { FormSheet } from '../shared/FormSheet';
 
 const schema = v.object({ passphrase: v.pipe(v.string(), v.regex(/\S/, 'Enter the passphrase.')) });
 
@@ -32,15 +30,12 @@ export function PassphraseSheet({ prompt }: { prompt: PassphrasePrompt }) {
   };
 
   return (
-    <Sheet
+    <FormSheet
       title="Restore backup"
       onClose={prompt.cancel}
-      actions={
-        <ButtonRow>
-          <Button kind="plain" label="Cancel" onPress={prompt.cancel} />
-          <Button label="Restore" busy={formState.isSubmitting} onPress={restore} />
-        </ButtonRow>
-      }
+      submitLabel="Restore"
+      state={formState}
+      onSubmit={restore}
     >
       <Text tone="secondary">{`${prompt.fileName} is encrypted. Enter the passphrase that it was made with.`}</Text>
       <FormField
@@ -54,6 +49,6 @@ export function PassphraseSheet({ prompt }: { prompt: PassphrasePrompt }) {
         enterKeyHint="done"
         onSubmitEditing={restore}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

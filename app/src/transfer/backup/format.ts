@@ -21,7 +21,7 @@ const currency = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/));
 const color = v.pipe(v.string(), v.hexColor());
 const time = v.pipe(
   v.string(),
-  v.isoTimestamp(),
+  v.regex(/^[1-9]\d{3}-/),
   v.check((text) => new Date(text).toJSON() === text),
 );
 const point = v.object({ x: number, y: number });

@@ -6,6 +6,7 @@ import { inBlocks, type Pieces } from '../../formats/inBlocks';
 import { packTar, type TarFile } from '../../formats/tar/packTar';
 import type { ByteSink } from '../../ports/bytes';
 import type { Ports } from '../../ports/Ports';
+import { fillSink } from '../export/fillSink';
 import { sha256Of } from '../sha256Of';
 import { CHECKSUMS_FOLDER, ITEMS_FOLDER, MANIFEST } from './format';
 import { manifestOf, planParts, type PlannedFile } from './planBackup';
@@ -109,7 +110,7 @@ async function* filesOf(
   }
 }
 
-/** Streams a backup into the sink and closes it. Gives the items that had to be left out. */
+/** Streams a backup into the sink, which is removed if that fails. Gives the items that had to be left out. */
 export async function writeBackup(
   device: Device,
   { snapshot, sink, passphrase }: { snapshot: Snapshot; sink: ByteSink; passphrase: string | null },
@@ -117,18 +118,14 @@ export async function writeBackup(
 ): Promise<Shortfall> {
   const shortfall = new Shortfall(manifestOf(snapshot));
   const tar = packTar(filesOf(device, snapshot, shortfall));
+  const blocks = inBlocks(passphrase === null ? tar : encryptAge(device.cryptography, tar, passphrase));
   let written = 0;
-  try {
-    for await (const { block } of inBlocks(
-      passphrase === null ? tar : encryptAge(device.cryptography, tar, passphrase),
-    )) {
+  await fillSink(sink, async (output) => {
+    for await (const { block } of blocks) {
       work.signal.throwIfAborted();
-      await sink.write(block);
+      await output.write(block);
       work.progress((written += block.length), snapshot.bytes);
     }
-  } finally {
-    await tar.return();
-  }
-  await sink.close();
+  });
   return shortfall;
 }

@@ -64,7 +64,8 @@ export async function importFiles(target: Target, picked: PickedFile[], work: Wo
   const counts = { added: 0, duplicates: 0 };
   const reasons = new Map<PickedFile, string>();
   // Files of one size go in turn, so that the second of two equal files finds the first.
-  const bySize = Map.groupBy(picked, ({ size }) => size);
+  const bySize = new Map<number, PickedFile[]>(picked.map(({ size }) => [size, []]));
+  for (const file of picked) bySize.get(file.size)?.push(file);
   await inParallel(bySize.values(), FILES_AT_ONCE, async (files) => {
     for (const file of files) {
       work.signal.throwIfAborted();
