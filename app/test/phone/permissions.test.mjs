@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import { before, describe, test } from 'node:test';
-import configPlugins from 'expo/config-plugins.js';
+import configPlugins from 'expo/config-plugins';
 import { APP, run, scratchFolder } from './support.mjs';
 
 const readXml = (file) => configPlugins.XML.readXMLAsync({ path: file });

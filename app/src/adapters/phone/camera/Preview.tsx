@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { callback } from 'react-native-nitro-modules';
 import {
   NativePreviewView,
@@ -11,6 +11,8 @@ import {
 import type { Orientation } from '../../../domain/media';
 import type { CameraProblem, CameraSession, PreviewProps } from '../../../ports/Camera';
 import { runCamera } from './runCamera';
+
+const UPRIGHT_FRAME = { photo: 3 / 4, video: 9 / 16 };
 
 /** A phone turned clockwise is `right` on iOS and `left` on Android. */
 function clockwiseDegrees(orientation: CameraOrientation): number {
@@ -33,6 +35,13 @@ export function Preview({ setup, ...props }: PreviewProps) {
     lastHeld.current = held;
     onOrientation(turn);
   }, [held, turn]);
+
+  const { width, height } = useWindowDimensions();
+  const aspectRatio = UPRIGHT_FRAME[setup.mode] ** (width > height ? -1 : 1);
+  const onAspectRatio = useEffectEvent(props.onAspectRatio);
+  useEffect(() => {
+    onAspectRatio(aspectRatio);
+  }, [aspectRatio]);
 
   // During a call iOS freezes a camera that wants the microphone, but runs a silent one.
   const [microphoneBusy, setMicrophoneBusy] = useState(false);

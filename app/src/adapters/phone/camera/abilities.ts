@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import type { CameraController, CameraDevice } from 'react-native-vision-camera';
-import type { CameraAbilities, Range } from '../../../ports/Camera';
+import type { Range } from '../../../domain/exposure';
+import type { CameraAbilities } from '../../../ports/Camera';
 import type { FoundCamera } from './findCamera';
 
 /** Android counts compensation in steps and does not say how large they are. Most cameras span this. */

@@ -23,7 +23,7 @@ export interface Viewfinder {
 export async function connect(
   native: NativeSession,
   camera: FoundCamera,
-  { setup, viewfinder, closed }: { setup: CameraSetup; viewfinder: Viewfinder; closed: AbortSignal },
+  { setup, viewfinder }: { setup: CameraSetup; viewfinder: Viewfinder },
 ): Promise<CameraSession> {
   const { device } = camera;
   const output = setup.mode === 'photo' ? createPhotoOutput(setup.hdr) : createVideoOutput(setup);
@@ -58,7 +58,7 @@ export async function connect(
 
   return {
     abilities: abilitiesOf(camera, controller),
-    ...createControls(controller, viewfinder.view, closed),
+    ...createControls(controller, viewfinder.view),
 
     async takePhoto(request) {
       if (!('capturePhoto' in output)) throw new Error('The camera is set up for video');

@@ -8,43 +8,25 @@ type Controls = Pick<CameraSession, 'setZoom' | 'setTorch' | 'setExposure' | 'fo
 
 const AUTOMATIC: ManualExposure = { iso: null, shutterSec: null, evBias: 0 };
 
-export function createControls(
-  controller: CameraController,
-  view: () => PreviewView | null,
-  closed: AbortSignal,
-): Controls {
+export function createControls(controller: CameraController, view: () => PreviewView | null): Controls {
   let isLocked = false;
-
-  /** Android rejects a change that a newer one overtook, as happens all through a pinch, or that a close cut short. */
-  function newestCounts<Value>(apply: (value: Value) => Promise<unknown>) {
-    let calls = 0;
-    return async (value: Value) => {
-      const call = ++calls;
-      try {
-        await apply(value);
-      } catch (failure) {
-        if (call === calls && !closed.aborted) throw failure;
-      }
-    };
-  }
-
   return {
-    setZoom: newestCounts((factor) => controller.setZoom(factor)),
-    setTorch: newestCounts((on) => controller.setTorchMode(on ? 'on' : 'off')),
+    setZoom: (factor) => controller.setZoom(factor),
+    setTorch: (on) => controller.setTorchMode(on ? 'on' : 'off'),
 
-    setExposure: newestCounts((exposure) => {
+    async setExposure(exposure) {
       const { iso, shutterSec, evBias } = exposure ?? AUTOMATIC;
       const locks = iso !== null && shutterSec !== null;
-      const changesMode = locks !== isLocked;
-      isLocked = locks;
-      // The camera runs these in order, so asking all at once keeps a later change from slipping between them.
-      return Promise.all([
+      if (locks !== isLocked) {
+        isLocked = locks;
         // The way back to automatic. It also ends an earlier tap, whose timer would undo a lock.
-        changesMode ? controller.resetFocus() : Promise.resolve(),
-        controller.setExposureBias(nativeBias(evBias, controller.device)),
-        locks ? controller.setExposureLocked(shutterSec, iso) : Promise.resolve(),
-      ]);
-    }),
+        await controller.resetFocus();
+      }
+      const bias = nativeBias(evBias, controller.device);
+      if (controller.device.supportsExposureBias) await controller.setExposureBias(bias.value);
+      if (locks) await controller.setExposureLocked(shutterSec, iso);
+      return exposure && { ...exposure, evBias: bias.ev };
+    },
 
     async focusAt({ x, y }) {
       const point = view()?.createMeteringPoint(x, y);
@@ -55,7 +37,10 @@ export function createControls(
   };
 }
 
-function nativeBias(ev: number, { minExposureBias, maxExposureBias }: CameraDevice): number {
-  if (Platform.OS === 'ios') return ev;
-  return Math.round((Math.abs(ev) / ANDROID_EV_SPAN) * (ev < 0 ? minExposureBias : maxExposureBias));
+/** What to ask the camera for, and the EV that this stands for. Android takes only whole steps. */
+function nativeBias(ev: number, { minExposureBias, maxExposureBias }: CameraDevice) {
+  if (Platform.OS === 'ios' || ev === 0) return { value: ev, ev };
+  const stepsPerEv = (ev < 0 ? -minExposureBias : maxExposureBias) / ANDROID_EV_SPAN;
+  const steps = Math.round(ev * stepsPerEv);
+  return { value: steps, ev: Math.round((steps / stepsPerEv) * 10) / 10 };
 }
