@@ -5,6 +5,7 @@ import {
   confirmationSchema,
   deleteAccountSchema,
   entitlementSchema,
+  openOrderSchema,
   orderSchema,
   resetCodeSchema,
   resetPasswordSchema,
@@ -84,6 +85,7 @@ export const routes = {
     path: '/orders',
     summary: "Get the account's unpaid order, or a new one",
     signedIn: true,
+    body: openOrderSchema,
     reply: orderSchema,
   },
   order: {

@@ -54,10 +54,13 @@ export const deleteAccountSchema = request({ password });
 export const sessionSchema = v.object({ uid: v.string(), email: v.string(), token: v.string() });
 export type Session = v.InferOutput<typeof sessionSchema>;
 
+const store = v.pipe(text, v.description('app-store or google-play'));
+
+export const openOrderSchema = request({ store });
 export const orderSchema = v.object({ orderId: idSchema, status: v.picklist(['open', 'paid']) });
 
 export const confirmationSchema = request({
-  store: v.pipe(text, v.description('app-store or google-play')),
+  store,
   proof: v.pipe(
     text,
     v.nonEmpty('It must not be empty.'),

@@ -11,6 +11,7 @@ export function createStandInPayments(unfinished: TokenStore, declines: () => bo
   });
 
   return {
+    store: STAND_IN_STORE,
     price: () => Promise.resolve('$9.99'),
     sync: () => Promise.resolve(),
     onPayment: () => () => undefined,

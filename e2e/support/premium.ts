@@ -17,7 +17,7 @@ export async function createPremiumAccount(app) {
     email: `${randomUUID()}@example.com`,
     password: PASSWORD,
   });
-  const { orderId } = await post('/orders', {}, session.token);
+  const { orderId } = await post('/orders', { store: 'stand-in' }, session.token);
   await post(`/orders/${orderId}/confirmation`, { store: 'stand-in', proof: orderId }, session.token);
   return session;
 }

@@ -17,6 +17,8 @@ export type Unpaid = 'declined' | 'cancelled' | 'pending';
 
 /** The store that sells Premium. */
 export interface PaymentService {
+  /** What the server calls it. */
+  store: string;
   /** As the store writes it for this user. */
   price(): Promise<string>;
   /** Opens the payment sheet, for as long as the user takes. */

@@ -69,6 +69,7 @@ function standInPayments() {
     return payment;
   }
   const payments = {
+    store: 'stand-in',
     charges,
     unpaid: null,
     price: async () => '$9.99',

@@ -22,6 +22,7 @@ export const createAuth = (pool: pg.Pool, secret: string) =>
       maxPasswordLength: MAX_PASSWORD_LENGTH,
       revokeSessionsOnPasswordReset: true,
     },
+    user: { deleteUser: { enabled: true } },
     // Far longer than the 30 days for which Premium works offline. Use renews it.
     session: { expiresIn: 365 * DAY_SEC },
     plugins: [

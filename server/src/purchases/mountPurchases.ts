@@ -24,8 +24,10 @@ export function mountPurchases(on: Router, { ledger, stores, throttle, log }: Pa
 
   on(routes.order, ({ session, id }) => ledger.order(session.uid, id));
 
-  on(routes.openOrder, async ({ session: { uid } }) => {
+  on(routes.openOrder, async ({ session: { uid }, body }) => {
     await throttle.count('order', uid);
+    // Nobody should pay in a store whose payments this server cannot check.
+    storeNamed(body.store);
     return ledger.openOrder(uid);
   });
 

@@ -16,7 +16,8 @@ export function createBackendPorts(tokenStore: TokenStore, address = ''): Omit<S
     auth: createAuthService(client, session),
     AdSlot: createAdSlot(client),
     purchaseApi: {
-      openOrder: async (token) => (await client.call(routes.openOrder, { token })).orderId,
+      openOrder: async (token, store) =>
+        (await client.call(routes.openOrder, { token, body: { store } })).orderId,
       confirm: (token, id, body) => client.call(routes.confirmOrder, { token, id, body }),
       entitlement: (token) => client.call(routes.entitlement, { token }),
     },

@@ -1,5 +1,6 @@
 import { PREMIUM_PRODUCT_ID } from '@photo-organizer/api';
 import * as Iap from 'expo-iap';
+import { Platform } from 'react-native';
 import * as v from 'valibot';
 import { UserError } from '../../domain/errors';
 import type { Payment, PaymentService, Unpaid } from '../../ports/PaymentService';
@@ -8,10 +9,14 @@ const UNPAID: Record<string, Unpaid> = {
   [Iap.ErrorCode.UserCancelled]: 'cancelled',
   [Iap.ErrorCode.DeferredPayment]: 'pending',
   [Iap.ErrorCode.Pending]: 'pending',
+  // Paying again while an earlier payment has yet to clear.
+  [Iap.ErrorCode.AlreadyOwned]: 'pending',
   [Iap.ErrorCode.PurchaseError]: 'declined',
   // Once connected, this is Google Play's answer when it cannot charge the user.
   [Iap.ErrorCode.BillingUnavailable]: 'declined',
 };
+
+const storeName = () => (Platform.OS === 'ios' ? 'app-store' : 'google-play');
 
 function storeFailed(cause: unknown): never {
   throw new UserError("Couldn't reach the store. Check that you're signed in to it, and try again.", {
@@ -24,10 +29,10 @@ function unpaidBy(failure: unknown): Unpaid {
 }
 
 function paymentOf(purchase: Iap.Purchase, finished = false): Payment | null {
-  const { productId, purchaseState, purchaseToken, store } = purchase;
+  const { productId, purchaseState, purchaseToken } = purchase;
   if (productId !== PREMIUM_PRODUCT_ID || purchaseState !== 'purchased' || !purchaseToken) return null;
   return {
-    confirmation: { store: store === 'apple' ? 'app-store' : 'google-play', proof: purchaseToken },
+    confirmation: { store: storeName(), proof: purchaseToken },
     finished,
     finish: () => Iap.finishTransaction({ purchase, isConsumable: false }),
   };
@@ -41,7 +46,7 @@ const isFinished = (purchase: Iap.Purchase) =>
 export function createStorePayments(): PaymentService {
   let paying = false;
 
-  // Connecting again costs nothing while connected, and mends a connection that the store has dropped.
+  // The store can drop its connection at any time.
   const ask = <T>(question: () => Promise<T>) => Iap.initConnection().then(question).catch(storeFailed);
 
   async function price() {
@@ -72,11 +77,12 @@ export function createStorePayments(): PaymentService {
   }
 
   return {
+    store: storeName(),
     price,
     sync: () => ask(() => Iap.restorePurchases()),
 
     async pay(orderId) {
-      // Google Play sells only a product that has been fetched.
+      // Connects, and loads the product that the sheet shows.
       await price();
       return openSheet(orderId).then((purchase) => paymentOf(purchase) ?? 'pending', unpaidBy);
     },

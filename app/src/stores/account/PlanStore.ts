@@ -24,6 +24,7 @@ function tryLater(failure: unknown) {
 /** The plan as this device knows it, kept in step with the server in the background. */
 export class PlanStore {
   private stored;
+  private confirmedCount = 0;
 
   constructor(
     private app: Core,
@@ -57,15 +58,23 @@ export class PlanStore {
 
   /** Asks the server now, however recent the last check. */
   check(): Promise<void> {
-    return this.accept((token) => this.app.ports.purchaseApi.entitlement(token));
+    const confirmedBefore = this.confirmedCount;
+    return this.accept(async (token) => {
+      const verdict = await this.app.ports.purchaseApi.entitlement(token);
+      // A slow answer from before a purchase must not undo it.
+      return this.confirmedCount === confirmedBefore ? verdict : null;
+    });
   }
 
   /** Has the server record a payment, and only then tells the store. */
-  async redeem(payment: Payment, orderId?: string) {
+  async redeem(payment: Payment, paidOrderId?: string) {
     const { purchaseApi } = this.app.ports;
-    await this.accept(async (token) =>
-      purchaseApi.confirm(token, orderId ?? (await purchaseApi.openOrder(token)), payment.confirmation),
-    );
+    await this.accept(async (token) => {
+      const orderId = paidOrderId ?? (await purchaseApi.openOrder(token, payment.confirmation.store));
+      const verdict = await purchaseApi.confirm(token, orderId, payment.confirmation);
+      this.confirmedCount++;
+      return verdict;
+    });
     if (!payment.finished) payment.finish().catch(tryLater);
   }
 
@@ -103,11 +112,11 @@ export class PlanStore {
     return counted(this.stored.get(), this.app.ports.now());
   }
 
-  private async accept(ask: (token: string) => Promise<Verdict>) {
+  private async accept(ask: (token: string) => Promise<Verdict | null>) {
     const asker = this.account.current?.uid;
     const verdict = await ask(await this.account.token());
     // The user may have signed out, or in as another, while the server answered.
-    if (!asker || asker !== this.account.current?.uid) return;
+    if (!verdict || !asker || asker !== this.account.current?.uid) return;
     await this.app.library.entitlement.update(verified(verdict, asker, this.app.ports.now()));
   }
 }

@@ -55,7 +55,7 @@ export class PurchaseStore {
   private async buy(payments: PaymentService): Promise<Ending> {
     // The account may have bought it elsewhere, perhaps in the other store.
     if (await this.ownsPremium()) return null;
-    const orderId = await this.app.ports.purchaseApi.openOrder(await this.account.token());
+    const orderId = await this.app.ports.purchaseApi.openOrder(await this.account.token(), payments.store);
     const payment = (await payments.held()) ?? (await payments.pay(orderId));
     if (typeof payment === 'string') return UNPAID[payment];
     try {
