@@ -1,13 +1,13 @@
 import { UnreadableMediaError } from '../../domain/errors';
 import { resolutionOf } from '../../domain/resolution';
 import { probeVideo } from '../../formats/probeVideo';
-import type { Files } from '../../ports/Files';
+import { withSource } from '../../formats/readAll';
 import type { Intake, Staged } from '../Library';
 import type { Parts } from '../openParts';
 
-export async function probeVideoAt(files: Files, path: string) {
-  const source = await files.open(path);
-  return probeVideo(source).finally(() => source.close());
+export function nullIfUnreadable(failure: unknown): null {
+  if (failure instanceof UnreadableMediaError) return null;
+  throw failure;
 }
 
 export async function inspect(
@@ -15,7 +15,7 @@ export async function inspect(
   { kind, filePath, thumbPath }: Pick<Staged, 'kind' | 'filePath' | 'thumbPath'>,
 ): ReturnType<Intake['inspect']> {
   if (!(await files.size(filePath))) throw new UnreadableMediaError();
-  const video = kind === 'video' ? await probeVideoAt(files, filePath) : null;
+  const video = kind === 'video' ? await withSource(files, filePath, probeVideo) : null;
   const decoded = await ports.images.thumbnail(filePath, kind, thumbPath);
   const { width, height } = video ?? decoded;
   return {

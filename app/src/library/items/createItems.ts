@@ -3,7 +3,7 @@ import { foldForSearch } from '../../domain/searchText';
 import { toItem } from '../database/schemas';
 import type { Journal } from '../jobs/Journal';
 import { stepsToRemove } from '../jobs/removeItems';
-import { settledRows } from '../jobs/settle';
+import { rowsToRead } from '../jobs/settle';
 import type { Items } from '../Library';
 import type { Parts } from '../openParts';
 import { batches } from '../tasks';
@@ -13,7 +13,7 @@ import { requireItem, saveEdit } from './saveEdit';
 
 async function* readBatches(parts: Parts, { projectId, ids }: Selection): AsyncIterable<MediaItem[]> {
   for (const batch of batches(ids)) {
-    const rows = await parts.catalog.change(() => settledRows(parts, batch));
+    const rows = await rowsToRead(parts, batch);
     const inProject = new Map(
       rows.filter((row) => row.projectId === projectId).map((row) => [row.id, toItem(row)]),
     );
@@ -32,7 +32,6 @@ export function createItems(parts: Parts, journal: Journal): Items {
     ids: (projectId, month) => gate.whileOpen(projectId, () => items.ids(projectId, month)),
     offsetInMonth: (item) => gate.whileOpen(item.projectId, () => items.offsetInMonth(item)),
     url: createUrl(parts),
-    saveEdit: (id, change) => saveEdit(parts, id, change),
 
     async get(id) {
       const row = await items.get(id);
@@ -64,6 +63,12 @@ export function createItems(parts: Parts, journal: Journal): Items {
         const { note = row.note, amount = row.amount, filedAt = row.filedAt } = details;
         await items.update([row], () => checkedDetails({ note, amount, filedAt }));
       }),
+
+    async saveEdit(id, change) {
+      const row = await catalog.change(() => requireItem(parts, id));
+      gate.requireOpen(row.projectId);
+      await saveEdit(parts, row, change);
+    },
 
     async move({ projectId, ids }, toProjectId, work) {
       gate.requireOpen(projectId);

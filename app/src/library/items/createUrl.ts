@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { shownFile, type MediaItem } from '../../domain/media';
 import type { FileUrl } from '../../ports/Files';
-import { settledRows } from '../jobs/settle';
+import { rowsToRead } from '../jobs/settle';
 import type { Items } from '../Library';
 import type { Parts } from '../openParts';
 import { DECODES_AT_ONCE } from '../tasks';
@@ -14,12 +14,12 @@ const PATHS = {
 };
 
 export function createUrl(parts: Parts): Items['url'] {
-  const { files, catalog, gate } = parts;
+  const { files, gate } = parts;
   const fewAtOnce = pLimit(DECODES_AT_ONCE);
 
   /** The item may have been moved or edited since it was read, or have lost its thumbnail. */
   async function lookAgain(id: string, file: keyof typeof PATHS): Promise<FileUrl | null> {
-    const [row] = await catalog.change(() => settledRows(parts, [id]));
+    const [row] = await rowsToRead(parts, [id]);
     if (!row) return null;
     const url = await files.url(PATHS[file](row));
     if (url || file !== 'thumbnail') return url;

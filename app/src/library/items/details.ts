@@ -6,12 +6,15 @@ import type { ItemDocument } from '../database/schemas';
 import type { MediaFacts, Staged } from '../Library';
 import { homePath } from '../paths';
 
+export function isFileable(time: string): boolean {
+  const year = new Date(time).getUTCFullYear();
+  return year > 1000 && year < 9999;
+}
+
 /** Times are ordered as text, so they all need the one form, with four digits of year. */
 export function checkedTime(time: string): string {
-  const date = new Date(time);
-  const year = date.getUTCFullYear();
-  if (!(year > 1000 && year < 9999)) throw new UserError('That is not a date that the app can file under.');
-  return date.toISOString();
+  if (!isFileable(time)) throw new UserError('That is not a date that the app can file under.');
+  return new Date(time).toISOString();
 }
 
 /** What the user can change of an item, as it is stored. */

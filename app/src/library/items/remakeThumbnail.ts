@@ -1,6 +1,6 @@
-import { UnreadableMediaError } from '../../domain/errors';
 import { shownFile } from '../../domain/media';
 import type { ItemRow } from '../database/schemas';
+import { nullIfUnreadable } from '../intake/inspect';
 import type { Parts } from '../openParts';
 
 /** False if there is nothing readable to make it from. */
@@ -13,12 +13,7 @@ export async function remakeThumbnail(
 
   return scratch.lend(async (folder) => {
     const made = `${folder}/thumb.jpg`;
-    try {
-      await ports.images.thumbnail(source, row.kind, made);
-    } catch (failure) {
-      if (failure instanceof UnreadableMediaError) return false;
-      throw failure;
-    }
+    if (!(await ports.images.thumbnail(source, row.kind, made).catch(nullIfUnreadable))) return false;
     await catalog.change(async () => {
       const current = await database.items.get(row.id);
       // It may have been edited or deleted meanwhile.

@@ -16,12 +16,11 @@ export async function requireItem(parts: Parts, id: string): Promise<ItemRow> {
 
 export async function saveEdit(
   parts: Parts,
-  id: string,
+  item: ItemRow,
   change: Parameters<Items['saveEdit']>[1],
 ): Promise<void> {
-  const { ports, files, database, catalog, gate, scratch } = parts;
-  const item = await catalog.change(() => requireItem(parts, id));
-  gate.requireOpen(item.projectId);
+  const { ports, files, database, catalog, scratch } = parts;
+  const { id } = item;
 
   // Painting is slow, so it happens aside, where no other change has to wait for it.
   await scratch.lend(async (folder) => {

@@ -1,7 +1,7 @@
 import type { Step } from '../database/schemas';
 import type { Parts } from '../openParts';
 import { DAMAGED, damagedFolder, EDITS, MEDIA, PENDING, projectFolder, THUMBS } from '../paths';
-import { forAll } from '../tasks';
+import { bestEffort, forAll } from '../tasks';
 import { eraseRemovedItems, stepsToRemove } from './removeItems';
 import { settleAll } from './settle';
 
@@ -30,7 +30,7 @@ export async function finishMarkedWork(parts: Parts): Promise<void> {
     if (settings.current().lastProjectId === id) await settings.update({ lastProjectId: null });
   }
   await database.projects.purge();
-  await database.connection.eraseLog();
+  await bestEffort(database.connection.eraseLog());
 }
 
 /** The last step of deleting everything. It spares what has been made since that was asked for. */

@@ -3,14 +3,18 @@ import type { Parts } from '../openParts';
 import { homePath } from '../paths';
 import { forAll } from '../tasks';
 
-async function finishFileWork({ files }: Parts, row: ItemRow) {
-  if (row.filePath !== homePath(row)) {
-    await files.move(row.filePath, homePath(row)).catch(async (failure: unknown) => {
-      // With nothing left to move, an earlier attempt got this far.
-      if ((await files.size(row.filePath)) !== null) throw failure;
-    });
+async function moveHome({ files, ports }: Parts, row: ItemRow) {
+  const home = homePath(row);
+  try {
+    await files.move(row.filePath, home);
+  } catch (failure) {
+    // With nothing left to move, an earlier attempt got this far.
+    if ((await files.size(row.filePath)) === null) return;
+    if ((await files.size(home)) === null) throw failure;
+    // A file that has no row is in the way. It keeps its place under a new name, for a check to adopt.
+    await files.move(home, homePath({ ...row, id: ports.newId() }));
+    await files.move(row.filePath, home);
   }
-  for (const path of row.leftovers) await files.remove(path);
 }
 
 /**
@@ -33,13 +37,19 @@ export async function settledRows(parts: Parts, ids: readonly string[]): Promise
   return parts.database.items.byIds(ids);
 }
 
+/** For reading, which goes on even while the disk is too full to finish a move. It takes its own turn. */
+export function rowsToRead(parts: Parts, ids: readonly string[]): Promise<ItemRow[]> {
+  return parts.catalog.change(() => settledRows(parts, ids).catch(() => parts.database.items.byIds(ids)));
+}
+
 async function settleRows(parts: Parts, rows: ItemRow[]) {
   const finished: ItemRow[] = [];
   try {
     await forAll(
       rows.filter((row) => row.unsettled),
       async (row) => {
-        await finishFileWork(parts, row);
+        if (row.filePath !== homePath(row)) await moveHome(parts, row);
+        for (const path of row.leftovers) await parts.files.remove(path);
         finished.push(row);
       },
     );

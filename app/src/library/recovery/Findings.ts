@@ -14,14 +14,13 @@ const WORDING = {
     `Brought back ${items(count)}${where} from the files alone. Notes, amounts and corrected dates could not be brought back.`,
   editedCopy: (count: number) => `Kept ${countOf(count, 'edited picture')} separately from the original.`,
   misplaced: (count: number, where: string) => `Found the misplaced files of ${items(count)}${where}.`,
+  edit: (count: number) => `Made ${countOf(count, 'edited picture')} again.`,
   thumbnail: (count: number) => `Made ${countOf(count, 'thumbnail')} again.`,
   stray: (count: number) => `Removed ${countOf(count, 'unused thumbnail')}.`,
   missing: (count: number, where: string) =>
     `The photo or video is missing for ${items(count)}${where}. Restoring a backup brings back those that it holds.`,
-  missingEdit: (count: number, where: string) =>
-    `The edited picture is missing for ${items(count)}${where}. The original is safe: open Edit and save again.`,
   changed: (count: number, where: string) =>
-    `The file has changed since it was saved, and may be damaged, for ${items(count)}${where}.`,
+    `The file seems damaged for ${items(count)}${where}. It was left as it is.`,
   empty: (count: number, where: string) =>
     `The app stopped before it could save anything of ${countOf(count, 'capture')}${where}.`,
   unreadable: (count: number, where: string) =>
@@ -29,7 +28,7 @@ const WORDING = {
   newer: (count: number) =>
     `Left ${countOf(count, 'project')} from a newer version of the app untouched. Update the app to see everything.`,
   unfinished: () =>
-    'Some interrupted work could not be finished. Nothing was lost. Run Check library in Settings to try again.',
+    'Some interrupted work could not be finished. Nothing was lost. Run Check library in Settings, and repeat any move or delete that was under way.',
 };
 
 type Kind = keyof typeof WORDING;

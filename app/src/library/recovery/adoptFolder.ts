@@ -1,7 +1,6 @@
 import { MEDIA_FORMATS, type MediaKind } from '../../domain/media';
 import { groupBy } from '../groupBy';
 import { describe } from '../intake/admit';
-import { probeVideoAt } from '../intake/inspect';
 import { eraseRemovedItems } from '../jobs/removeItems';
 import { settle, settledRows } from '../jobs/settle';
 import type { Parts } from '../openParts';
@@ -17,7 +16,7 @@ import {
 } from '../paths';
 import { batches, DECODES_AT_ONCE, forAll } from '../tasks';
 import type { Findings } from './Findings';
-import { inspectFound } from './inspectFound';
+import { inspectFound, statedDate } from './inspectFound';
 
 interface Orphan {
   id: string;
@@ -41,7 +40,7 @@ export async function adoptFolder(parts: Parts, projectId: string, findings: Fin
       signal?.throwIfAborted();
       const orphan = await catalog.change(() => claim(parts, found, findings));
       if (!orphan) return;
-      const capturedAt = await dateOf(parts, orphan);
+      const capturedAt = (await statedDate(files, orphan)) ?? parts.ports.now().toISOString();
       // The copies go first: once the original has a row, nothing leads back here.
       for (const name of edits.get(orphan.id) ?? []) {
         await adopt(
@@ -101,18 +100,6 @@ async function releaseEditedCopy({ ports, files }: Parts, projectId: string, nam
   await files.remove(`${THUMBS}/${name}`);
   await files.move(copy.filePath, homePath(copy));
   return { ...copy, filePath: homePath(copy) };
-}
-
-/** When the file says that it was shot, or now if it does not say. */
-async function dateOf({ ports, files }: Parts, { kind, filePath }: Orphan): Promise<string> {
-  const stated =
-    kind === 'video'
-      ? await probeVideoAt(files, filePath).then(
-          ({ createdAt }) => createdAt,
-          () => null,
-        )
-      : null;
-  return stated ?? ports.now().toISOString();
 }
 
 async function adopt(

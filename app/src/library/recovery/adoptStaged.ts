@@ -2,7 +2,7 @@ import { admit, describe, removeStaged } from '../intake/admit';
 import { settledRows } from '../jobs/settle';
 import type { Staged } from '../Library';
 import type { Parts } from '../openParts';
-import { damagedFolder, isCapture, nameOf, parseStaged } from '../paths';
+import { damagedFolder, isCapture, nameOf, parseMediaName, parseStaged } from '../paths';
 import { reviveProject } from '../projects/saveProject';
 import { DECODES_AT_ONCE, forAll } from '../tasks';
 import type { Findings } from './Findings';
@@ -10,11 +10,17 @@ import { inspectFound } from './inspectFound';
 
 /** Deals with each staged file in the folder that nobody is writing any more. */
 export async function adoptStaged(parts: Parts, folder: string, findings: Findings): Promise<void> {
-  const left = (await parts.files.list(folder))
-    .flatMap(({ name }) => parseStaged(folder, name) ?? [])
-    .filter(({ filePath }) => !parts.arriving.has(filePath));
+  const { files, arriving } = parts;
+  const names = (await files.list(folder))
+    .map(({ name }) => name)
+    .filter((name) => ![...arriving].some((path) => `${folder}/${name}`.startsWith(path)));
+  // A camera keeps its working files beside the shot, under the shot's name with another ending.
   await forAll(
-    left,
+    names.filter((name) => !parseMediaName(name)),
+    (name) => files.remove(`${folder}/${name}`),
+  );
+  await forAll(
+    names.flatMap((name) => parseStaged(folder, name) ?? []),
     async (staged) => {
       const isDone = await parts.catalog.change(() => finishWithoutDecoding(parts, staged, findings));
       if (!isDone) await adoptCapture(parts, staged, findings);

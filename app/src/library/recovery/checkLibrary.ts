@@ -1,7 +1,9 @@
+import { editDrawing } from '../../domain/editDrawing';
 import type { Work } from '../../domain/work';
 import { isDamaged } from '../database/openDatabase';
 import type { ItemRow } from '../database/schemas';
 import { remakeThumbnail } from '../items/remakeThumbnail';
+import { saveEdit } from '../items/saveEdit';
 import type { Journal } from '../jobs/Journal';
 import { pathsOf } from '../jobs/removeItems';
 import { settledRows } from '../jobs/settle';
@@ -49,31 +51,38 @@ export async function checkLibrary(parts: Parts, journal: Journal, work: Work): 
 }
 
 async function checkItems(parts: Parts, ids: string[], findings: Findings, signal: AbortSignal) {
+  const { ports, catalog } = parts;
   signal.throwIfAborted();
-  const needThumbnails = await parts.catalog.change(async () => {
-    const rows = await settledRows(parts, ids);
-    const sound = await forAll(rows, (row) => compareFiles(parts, row, findings));
-    return rows.filter((_, at) => !sound[at]);
-  });
+  const compared = await catalog.change(async () =>
+    forAll(
+      await settledRows(parts, ids),
+      async (row) => ({ row, fault: await faultOf(parts, row) }) as const,
+    ),
+  );
   await forAll(
-    needThumbnails,
-    async (row) => {
+    compared,
+    async ({ row, fault }) => {
       signal.throwIfAborted();
-      if (await remakeThumbnail(parts, row)) findings.note('thumbnail');
+      if (fault === 'edit' && row.edited) {
+        const { edit } = row.edited;
+        await saveEdit(parts, row, {
+          edit,
+          drawing: editDrawing(row, edit, (text) => ports.images.measureText(text)),
+        });
+      }
+      const isHopeless = fault === 'thumbnail' && !(await remakeThumbnail(parts, row));
+      if (fault) findings.note(isHopeless ? 'changed' : fault, catalog.find(row.projectId));
     },
     DECODES_AT_ONCE,
   );
 }
 
-/** Notes what is wrong with the original and the edited copy, and says whether the thumbnail is sound. */
-async function compareFiles({ files, catalog }: Parts, row: ItemRow, findings: Findings): Promise<boolean> {
-  const project = catalog.find(row.projectId);
+/** The worst that is wrong with an item's files. */
+async function faultOf({ files }: Parts, row: ItemRow) {
   const size = await files.size(row.filePath);
-  if (size === null) findings.note('missing', project);
-  else if (size !== row.sizeBytes) findings.note('changed', project);
-  else if (row.edited && (await files.size(row.edited.filePath)) !== row.edited.sizeBytes)
-    findings.note('missingEdit', project);
-  return (await files.size(row.thumbPath)) === row.thumbBytes;
+  if (size !== row.sizeBytes) return size === null ? 'missing' : 'changed';
+  if (row.edited && (await files.size(row.edited.filePath)) !== row.edited.sizeBytes) return 'edit';
+  return (await files.size(row.thumbPath)) === row.thumbBytes ? null : 'thumbnail';
 }
 
 async function removeStrayThumbnails(

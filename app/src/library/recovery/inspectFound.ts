@@ -1,6 +1,9 @@
-import { UnreadableMediaError } from '../../domain/errors';
-import { readAll } from '../../formats/readAll';
-import { inspect } from '../intake/inspect';
+import { probeVideo } from '../../formats/probeVideo';
+import { readAll, withSource } from '../../formats/readAll';
+import type { Files } from '../../ports/Files';
+import { inspect, nullIfUnreadable } from '../intake/inspect';
+import { isFileable } from '../items/details';
+import type { Staged } from '../Library';
 import type { Parts } from '../openParts';
 
 const MARKER = 0xff;
@@ -21,8 +24,17 @@ function isWholeJpeg(bytes: Uint8Array): boolean {
 export async function inspectFound(parts: Parts, found: Parameters<typeof inspect>[1]) {
   if (found.filePath.endsWith('.jpg') && !isWholeJpeg(await readAll(parts.files, found.filePath)))
     return null;
-  return inspect(parts, found).catch((failure: unknown) => {
-    if (failure instanceof UnreadableMediaError) return null;
-    throw failure;
+  return inspect(parts, found).catch(nullIfUnreadable);
+}
+
+/** When the file says that it was shot, or null if it gives no date that can be filed. */
+export function statedDate(files: Files, { kind, filePath }: Pick<Staged, 'kind' | 'filePath'>) {
+  return withSource(files, filePath, async (source) => {
+    const { readPhotoTags } = await import('../../formats/readPhotoTags');
+    const date =
+      kind === 'photo'
+        ? (await readPhotoTags(source)).shotAt
+        : (await probeVideo(source).catch(nullIfUnreadable))?.createdAt;
+    return date && isFileable(date) ? date : null;
   });
 }

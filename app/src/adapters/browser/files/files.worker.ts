@@ -3,7 +3,7 @@ import { expose } from '../workers/connect';
 import {
   folderAt,
   handleAt,
-  locate,
+  inFolderOf,
   needingSpace,
   nullIfMissing,
   openWriter,
@@ -39,16 +39,19 @@ const api = {
 
   async move(from: string, to: string) {
     const source = (await handleAt(from)) as Movable;
-    const { folder, name } = await needingSpace(() => locate(to, true));
-    // The browser's own move would replace it.
-    if (await folder.getFileHandle(name).catch(nullIfMissing)) throw new Error(`${to} already exists`);
-    await needingSpace(() => source.move(folder, name));
+    await needingSpace(() =>
+      inFolderOf(to, true, async (folder, name) => {
+        // The browser's own move would replace it.
+        if (await folder.getFileHandle(name).catch(nullIfMissing)) throw new Error(`${to} already exists`);
+        await source.move(folder, name);
+      }),
+    );
   },
 
   async remove(path: string) {
-    await locate(path)
-      .then(({ folder, name }) => folder.removeEntry(name, { recursive: true }))
-      .catch(nullIfMissing);
+    await inFolderOf(path, false, (folder, name) => folder.removeEntry(name, { recursive: true })).catch(
+      nullIfMissing,
+    );
   },
 
   size: (path: string) => readFile(path).then((file) => file.size, nullIfMissing),

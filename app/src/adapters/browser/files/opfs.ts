@@ -1,21 +1,46 @@
 // The origin-private file system by path. Writing works only in a worker.
 import { DiskFullError } from '../../../domain/errors';
 
+/** Each step down a path is a call to the browser's process, so folders are remembered. */
+const knownFolders = new Map<string, FileSystemDirectoryHandle>();
+
 export async function folderAt(path: string, create = false): Promise<FileSystemDirectoryHandle> {
   let folder = await navigator.storage.getDirectory();
   for (const name of path.split('/').filter(Boolean))
     folder = await folder.getDirectoryHandle(name, { create });
+  knownFolders.set(path, folder);
   return folder;
 }
 
-export async function locate(path: string, create = false) {
+function split(path: string) {
   const slash = path.lastIndexOf('/') + 1;
-  return { folder: await folderAt(path.slice(0, slash), create), name: path.slice(slash) };
+  return { parent: path.slice(0, slash), name: path.slice(slash) };
 }
 
-export async function handleAt(path: string, create = false): Promise<FileSystemFileHandle> {
-  const { folder, name } = await locate(path, create);
-  return folder.getFileHandle(name, { create });
+export async function locate(path: string, create = false) {
+  const { parent, name } = split(path);
+  return { folder: await folderAt(parent, create), name };
+}
+
+/** Runs a task on the folder that holds `path`, and on the last part of that path. */
+export async function inFolderOf<T>(
+  path: string,
+  create: boolean,
+  task: (folder: FileSystemDirectoryHandle, name: string) => Promise<T>,
+): Promise<T> {
+  const { parent, name } = split(path);
+  const known = knownFolders.get(parent);
+  try {
+    if (known) return await task(known, name);
+  } catch (failure) {
+    // The folder may have been removed since, by this worker or another.
+    nullIfMissing(failure);
+  }
+  return task((await locate(path, create)).folder, name);
+}
+
+export function handleAt(path: string, create = false): Promise<FileSystemFileHandle> {
+  return inFolderOf(path, create, (folder, name) => folder.getFileHandle(name, { create }));
 }
 
 export async function readFile(path: string): Promise<File> {
