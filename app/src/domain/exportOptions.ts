@@ -36,11 +36,13 @@ export function checkSharedCount(count: number) {
   }
 }
 
-export function checkSharedBytes(bytes: number, freeBytes: number) {
+export function checkSharedBytes(bytes: number, hasRoom: boolean) {
   if (bytes > MAX_SHARED_BYTES) {
     throw new UserError(`One share holds up to ${formatMegabytes(MAX_SHARED_BYTES)}. ${SAVE_INSTEAD}`);
   }
-  if (bytes > freeBytes) {
-    throw new UserError(`Sharing this needs ${formatMegabytes(bytes)} of free space. ${SAVE_INSTEAD}`);
+  if (!hasRoom) {
+    throw new UserError(
+      `There is no room for the ${formatMegabytes(bytes)} of copies that sharing needs. ${SAVE_INSTEAD}`,
+    );
   }
 }

@@ -17,6 +17,7 @@ import { NOTHING_LEFT, readOutgoing, totalBytes, type ExportJob } from '../trans
 import { exportName } from '../transfer/export/exportName';
 import { fillSink } from '../transfer/export/fillSink';
 import { writeExport } from '../transfer/export/writeExport';
+import { leavesRoom } from '../transfer/needRoom';
 import type { Core } from './createStores';
 import type { ProjectsStore } from './ProjectsStore';
 
@@ -90,7 +91,7 @@ export class ExportStore {
       const sink = await locks.whileSystemUi(() => ports.pickers.pickDestination(name, mimeType));
       if (sink) {
         await fillSink(sink, async (output) => writeExport(await begin(stamp), options, output));
-        notices.info(`Saved ${name}`);
+        notices.info('Export saved');
       }
       return [];
     });
@@ -142,7 +143,8 @@ export class ExportStore {
   }
 
   private async checkRoom({ outgoing }: ExportJob) {
-    checkSharedBytes(totalBytes(outgoing), await this.app.ports.files.freeBytes());
+    const bytes = totalBytes(outgoing);
+    checkSharedBytes(bytes, leavesRoom(await this.app.ports.files.freeBytes(), bytes));
   }
 
   private askForPress({ length }: SharedFile[]): Promise<boolean> {

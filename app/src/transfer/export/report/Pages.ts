@@ -61,6 +61,10 @@ export class Pages {
     return this.body.y + this.body.height - this.y;
   }
 
+  get itemsOnPage(): number {
+    return this.current.filter(({ kind }) => kind === 'item').length;
+  }
+
   turn() {
     this.all.push((this.current = []));
     this.y = this.body.y;
@@ -68,7 +72,7 @@ export class Pages {
 
   /** Turns the page unless this much fits. */
   need(height: number) {
-    if (!this.fits(height)) this.turn();
+    if (height > this.room + ROUNDING) this.turn();
   }
 
   add(...placed: Placed[]) {
@@ -89,17 +93,5 @@ export class Pages {
       if (beside) this.add(...placeLine(beside, { x: x + width - beside.width, y: this.y }));
       this.y += line.height;
     }
-  }
-
-  /** Stays on this page, and gives back the lines that are left over. */
-  writeWhatFits(lines: readonly Line[], column: Pick<Rect, 'x' | 'width'>): Line[] {
-    let height = 0;
-    const fitting = lines.filter((line) => this.fits((height += line.height)));
-    this.write(fitting, column);
-    return lines.slice(fitting.length);
-  }
-
-  private fits(height: number): boolean {
-    return height < this.room + ROUNDING;
   }
 }

@@ -26,8 +26,6 @@ export const LEADING = 1.45;
 export const BASELINE = 1.06;
 
 const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
-/** The font has these, but they need positioning that the PDF library does not do. */
-const NEEDS_SHAPING = /[\p{M}\p{Script=Devanagari}]/u;
 const UNSEEN = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 
 function paragraphsOf(text: string): string[] {
@@ -39,16 +37,13 @@ export function createTypesetter(
   font: Pick<PdfWriter, 'fontHas' | 'widthOf'>,
   system: Pick<Images, 'measureText'>,
 ): Typesetter {
-  const isEmbedded = (character: string) =>
-    character.length === 1 && font.fontHas(character.charCodeAt(0)) && !NEEDS_SHAPING.test(character);
-
   function split(text: string): Pick<Run, 'text' | 'embedded'>[] {
     // The system orders and joins such letters only if it is given the whole line.
     if (RIGHT_TO_LEFT.test(text)) return [{ text, embedded: false }];
     const parts: ReturnType<typeof split> = [];
     for (const character of charactersOf(text)) {
       const last = parts.at(-1);
-      const embedded = isEmbedded(character);
+      const embedded = font.fontHas(character);
       if (last && (last.embedded === embedded || character === ' ')) last.text += character;
       else parts.push({ text: character, embedded });
     }

@@ -32,13 +32,14 @@ export async function drawPage(
   contents: readonly Placed[],
 ) {
   async function drawRun({ text, size, bold, color, x, y, width, embedded }: PlacedRun) {
-    const layer = { kind: 'text', text, bold, color } as const;
-    if (embedded) return page.text({ ...layer, size, x, y: y + size * BASELINE });
+    const layer = { kind: 'text', text, size, bold, color, x, y: y + size * BASELINE } as const;
+    if (embedded) return page.text(layer);
     const scale = TEXT_PIXELS_PER_POINT;
     const pixels = { width: Math.ceil(width * scale) + 1, height: Math.floor(size * LEADING * scale) };
     const layers = [{ ...layer, size: size * scale, x: 0, y: size * BASELINE * scale }];
     const jpeg = await paintJpeg(job, { ...pixels, layers }, TEXT_QUALITY);
-    await page.picture(jpeg, { x, y, width: pixels.width / scale, height: pixels.height / scale }, text);
+    await page.picture(jpeg, { x, y, width: pixels.width / scale, height: pixels.height / scale });
+    page.unseenText(layer, width);
   }
 
   async function drawItem({ frame, ...outgoing }: PlacedItem) {

@@ -4,7 +4,7 @@ import { layOutItems } from './layOutItems';
 import { Pages, STYLE } from './Pages';
 
 const typeset = createTypesetter(
-  { fontHas: (codePoint) => codePoint < 0x500, widthOf: (text, size) => text.length * size * 0.5 },
+  { fontHas: (text) => text < '\u0500', widthOf: (text, size) => text.length * size * 0.5 },
   { measureText: ({ text, size }) => text.length * size * 0.5 },
 );
 const runsOf = (text, width = 500) =>

@@ -1,4 +1,5 @@
 import type { ExportOptions } from '../../../domain/exportOptions';
+import { clamp } from '../../../domain/geometry';
 import { shownFile, type MediaItem } from '../../../domain/media';
 import { formatMoney } from '../../../domain/money';
 import { formatDate, formatDateTime, formatDuration } from '../../../domain/wording';
@@ -6,7 +7,7 @@ import { createPacer } from '../../../formats/createPacer';
 import type { Outgoing } from '../ExportJob';
 import { heightOf, STYLE, type Pages } from './Pages';
 
-/** Two to a page are wider than they are tall, which leaves room for their captions beside them. */
+/** Two to a page get rows that are wider than tall, which leaves room for a caption at the side. */
 const GRIDS = {
   1: { rows: 1, columns: 1, captionBeside: false },
   2: { rows: 2, columns: 1, captionBeside: true },
@@ -15,22 +16,83 @@ const GRIDS = {
 const GAP = 18;
 const CAPTION_GAP = 6;
 const SIDE_CAPTION_WIDTH = 164;
-/** A long note takes room from its picture, down to this share of the row. Then it takes more of the page. */
-const SMALLEST_PICTURE = 0.5;
+/** A picture gives up room to the title or to its caption, down to this share of a full row. */
+const SMALLEST_PICTURE = 0.45;
+/** Even a panorama's frame has room for the play mark. */
+const LOWEST_FRAME = 64;
 
-function captionOf(pages: Pages, item: MediaItem, number: number, width: number) {
+const shareOf = (length: number, parts: number) => (length - GAP * (parts - 1)) / parts;
+
+function gridOf({ body }: Pages, photosPerPage: ExportOptions['photosPerPage']) {
+  const grid = GRIDS[photosPerPage];
+  const cellWidth = shareOf(body.width, grid.columns);
+  const rowHeight = shareOf(body.height, grid.rows);
+  const smallest = rowHeight * SMALLEST_PICTURE;
+  const caption = grid.captionBeside
+    ? { width: SIDE_CAPTION_WIDTH, height: rowHeight }
+    : { width: cellWidth, height: rowHeight - smallest - CAPTION_GAP };
+  const frameWidth = grid.captionBeside ? cellWidth - GAP - caption.width : cellWidth;
+  return { ...grid, cellWidth, rowHeight, smallest, caption, frameWidth };
+}
+
+type Grid = ReturnType<typeof gridOf>;
+
+/** A note that is too long for a caption goes under the row, across the page. */
+function wordsOf(
+  { typeset, body }: Pages,
+  { caption: { width, height } }: Grid,
+  item: MediaItem,
+  number: number,
+) {
   const isRedated = item.filedAt !== item.capturedAt;
   const time = isRedated ? formatDate(item.filedAt) : formatDateTime(item.capturedAt);
-  const remarks = [
-    ...(item.kind === 'video' ? [`Video, ${formatDuration(item.durationSec ?? 0)}`] : []),
-    ...(isRedated ? [`Captured ${formatDateTime(item.capturedAt)}`] : []),
-  ];
-  return [
-    ...pages.typeset(`${number} · ${time}`, STYLE.strong, width),
-    ...pages.typeset(remarks.join('\n'), STYLE.small, width),
-    ...pages.typeset(item.amount ? formatMoney(item.amount) : '', STYLE.strong, width),
-    ...pages.typeset(item.note, STYLE.body, width),
-  ];
+  const facts = [
+    typeset(`${number} · ${time}`, STYLE.strong, width),
+    item.kind === 'video'
+      ? typeset(`Video, ${formatDuration(item.durationSec ?? 0)}`, STYLE.small, width)
+      : [],
+    isRedated ? typeset(`Captured ${formatDateTime(item.capturedAt)}`, STYLE.small, width) : [],
+    item.amount ? typeset(formatMoney(item.amount), STYLE.strong, width) : [],
+  ].flat();
+  const caption = [...facts, ...typeset(item.note, STYLE.body, width)];
+  if (heightOf(caption) <= height) return { caption, longNote: [] };
+  const heading = typeset(`Note on ${item.kind} ${number}`, STYLE.strong, body.width);
+  return { caption: facts, longNote: [...heading, ...typeset(item.note, STYLE.body, body.width)] };
+}
+
+function layOutRow(pages: Pages, grid: Grid, row: readonly Outgoing[], firstNumber: number) {
+  const { cellWidth, frameWidth, captionBeside } = grid;
+  const cells = row.map((outgoing, column) => ({
+    outgoing,
+    x: pages.body.x + column * (cellWidth + GAP),
+    ...wordsOf(pages, grid, outgoing.item, firstNumber + column),
+  }));
+  const captionHeight = Math.max(...cells.map(({ caption }) => heightOf(caption)));
+  const below = captionBeside ? 0 : CAPTION_GAP + captionHeight;
+  const least = Math.max(grid.smallest + below, captionHeight);
+  if (pages.itemsOnPage >= grid.rows * grid.columns) pages.turn();
+  pages.need(least);
+
+  // The row shares what is left with those still to come, unless that would be too little for it.
+  const share = shareOf(pages.room, grid.rows - pages.itemsOnPage / grid.columns);
+  const rowHeight = Math.min(grid.rowHeight, share >= least ? share : pages.room);
+  const shapes = row.map(({ item }) => shownFile(item).height / shownFile(item).width);
+  const height = clamp(frameWidth * Math.max(...shapes), LOWEST_FRAME, rowHeight - below);
+
+  const top = pages.y;
+  for (const { outgoing, x, caption } of cells) {
+    pages.add({ kind: 'item', ...outgoing, frame: { x, y: top, width: frameWidth, height } });
+    pages.y = captionBeside ? top : top + height + CAPTION_GAP;
+    pages.write(caption, { x: x + cellWidth - grid.caption.width, width: grid.caption.width });
+  }
+  pages.y = top + Math.max(height + below, captionHeight) + GAP;
+
+  for (const { longNote } of cells.filter(({ longNote }) => longNote.length > 0)) {
+    // Its heading is never the last line of a page.
+    pages.need(heightOf(longNote.slice(0, 3)));
+    pages.write(longNote);
+    pages.y += GAP;
+  }
 }
 
 export async function layOutItems(
@@ -38,58 +100,10 @@ export async function layOutItems(
   outgoing: readonly Outgoing[],
   photosPerPage: ExportOptions['photosPerPage'],
 ) {
-  const { rows, columns, captionBeside } = GRIDS[photosPerPage];
-  const { body } = pages;
-  const share = (length: number, parts: number) => (length - GAP * (parts - 1)) / parts;
-  const cellWidth = share(body.width, columns);
-  const captionWidth = captionBeside ? SIDE_CAPTION_WIDTH : cellWidth;
-  const frameWidth = captionBeside ? cellWidth - GAP - captionWidth : cellWidth;
-  const fullHeight = (item: MediaItem) => (frameWidth * shownFile(item).height) / shownFile(item).width;
-  const smallest = share(body.height, rows) * SMALLEST_PICTURE;
-  const rowsLeft = () =>
-    rows - (pages.all.at(-1) ?? []).filter(({ kind }) => kind === 'item').length / columns;
+  const grid = gridOf(pages, photosPerPage);
   const pace = createPacer();
-
-  for (let first = 0; first < outgoing.length; first += columns) {
-    const cells = outgoing.slice(first, first + columns).map((entry, column) => ({
-      entry,
-      x: body.x + column * (cellWidth + GAP),
-      caption: captionOf(pages, entry.item, first + column + 1, captionWidth),
-    }));
-    const captionHeight = Math.max(...cells.map(({ caption }) => heightOf(caption)));
-    const below = captionBeside ? 0 : CAPTION_GAP + captionHeight;
-    const needed = Math.max(smallest + below, captionHeight);
-    if (rowsLeft() <= 0) pages.turn();
-    // A caption runs on to the next page only where turning first would not help, or would leave this one bare.
-    const mayRunOn = needed > body.height || rowsLeft() === rows;
-    pages.need(mayRunOn ? Math.min(needed, smallest + 4 * GAP) : needed);
-
-    const top = pages.y;
-    const tallest = Math.max(...cells.map(({ entry }) => fullHeight(entry.item)));
-    const height = Math.max(smallest, Math.min(tallest, share(pages.room, rowsLeft()) - below));
-    const captionTop = captionBeside ? top : top + height + CAPTION_GAP;
-    let bottom = top + height;
-    const runningOn = cells.map(({ entry, x, caption }) => {
-      const column = { x: x + cellWidth - captionWidth, width: captionWidth };
-      pages.add({ kind: 'item', ...entry, frame: { x, y: top, width: frameWidth, height } });
-      pages.y = captionTop;
-      const rest = pages.writeWhatFits(caption, column);
-      bottom = Math.max(bottom, pages.y);
-      return rest;
-    });
-    pages.y = bottom + GAP;
-
-    runningOn.forEach((lines, column) => {
-      if (lines.length === 0) return;
-      pages.write(
-        [...pages.typeset(`${first + column + 1} · continued`, STYLE.strong, body.width), ...lines],
-        {
-          x: body.x,
-          width: captionWidth,
-        },
-      );
-      pages.y += GAP;
-    });
+  for (let first = 0; first < outgoing.length; first += grid.columns) {
+    layOutRow(pages, grid, outgoing.slice(first, first + grid.columns), first + 1);
     await pace();
   }
 }

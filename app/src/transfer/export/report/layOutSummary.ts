@@ -35,12 +35,14 @@ export function layOutTotals(pages: Pages, items: readonly MediaItem[]) {
 
   function addRows(label: string, summed: readonly MediaItem[], style: TextStyle) {
     const typeset = (text: string) => pages.typeset(text, style, pages.body.width);
-    for (const total of sumMoney(summed.flatMap(({ amount }) => amount ?? []))) {
-      pages.y += ROW_PADDING;
-      pages.write(typeset(label), pages.body, typeset(formatMoney(total))[0]);
-      pages.y += ROW_PADDING;
-      pages.add(pages.rule());
+    pages.y += ROW_PADDING;
+    const totals = sumMoney(summed.flatMap(({ amount }) => amount ?? []));
+    for (const total of totals) {
+      const named = totals.length > 1 ? `${label} (${total.currency})` : label;
+      pages.write(typeset(named), pages.body, typeset(formatMoney(total))[0]);
     }
+    pages.y += ROW_PADDING;
+    pages.add(pages.rule());
   }
 
   pages.add(pages.rule());

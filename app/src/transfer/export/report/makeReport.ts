@@ -1,6 +1,7 @@
 import type { ExportOptions } from '../../../domain/exportOptions';
 import type { Bytes } from '../../../formats/binary';
 import { pdfWriter } from '../../../formats/pdfWriter';
+import { inParallel } from '../../inParallel';
 import type { ExportJob } from '../ExportJob';
 import { createTypesetter } from './createTypesetter';
 import { drawPage } from './drawPage';
@@ -30,14 +31,11 @@ export async function makeReport(
   await layOutItems(pages, outgoing, photosPerPage);
   layOutFooters(pages, project);
 
-  for (let done = 0; done < pages.all.length; done += PAGES_AT_ONCE) {
-    job.progress(done, pages.all.length);
-    const drawing = pages.all
-      .slice(done, done + PAGES_AT_ONCE)
-      .map((contents) => drawPage(job, pages.typeset, pdf.addPage(), contents));
-    // After a failure, no page may still be painting into the scratch folder when that is removed.
-    await Promise.allSettled(drawing);
-    await Promise.all(drawing);
-  }
+  let done = 0;
+  const blanks = pages.all.map((contents) => ({ contents, page: pdf.addPage() }));
+  await inParallel(blanks, PAGES_AT_ONCE, async ({ contents, page }) => {
+    await drawPage(job, pages.typeset, page, contents);
+    job.progress(++done, blanks.length);
+  });
   return pdf.end();
 }
