@@ -1,4 +1,4 @@
-const { transform } = require('jest-expo/ios/jest-preset');
+const { testEnvironmentOptions, transform } = require('jest-expo/ios/jest-preset');
 
 // Metro handles import() itself, so Expo's preset leaves it in place. Jest needs a require().
 const SCRIPTS = '\\.[jt]sx?$';
@@ -35,6 +35,8 @@ module.exports = {
   passWithNoTests: false,
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
+  // Jest's clean-up of globals between files overflows the stack on MobX's.
+  testEnvironmentOptions: { ...testEnvironmentOptions, globalsCleanup: 'off' },
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.js', '<rootDir>/test/setup/phoneRuntime.js'],
