@@ -45,7 +45,7 @@ export const phoneCryptography: Cryptography = {
   async seal(key, chunks) {
     const openSsl = await loadOpenSsl();
     return chunks.map(({ nonce, bytes }) => {
-      const cipher = openSsl.createCipheriv(CIPHER, key, nonce);
+      const cipher = openSsl.createCipheriv(CIPHER, key, nonce, { authTagLength: TAG_BYTES });
       return joinBytes([cipher.update(bytes), cipher.final(), cipher.getAuthTag()]);
     });
   },
@@ -54,7 +54,7 @@ export const phoneCryptography: Cryptography = {
     const openSsl = await loadOpenSsl();
     const opened = [];
     for (const { nonce, bytes } of chunks) {
-      const decipher = openSsl.createDecipheriv(CIPHER, key, nonce);
+      const decipher = openSsl.createDecipheriv(CIPHER, key, nonce, { authTagLength: TAG_BYTES });
       try {
         decipher.setAuthTag(openSsl.Buffer.from(bytes.subarray(-TAG_BYTES)));
         opened.push(joinBytes([decipher.update(bytes.subarray(0, -TAG_BYTES)), decipher.final()]));
