@@ -15,7 +15,7 @@ import type { SharedFile } from '../ports/Share';
 import { copiesToShare } from '../transfer/export/copiesToShare';
 import { NOTHING_LEFT, readOutgoing, totalBytes, type ExportJob } from '../transfer/export/ExportJob';
 import { exportName } from '../transfer/export/exportName';
-import { fillSink } from '../transfer/export/fillSink';
+import { fillSink } from '../transfer/fillSink';
 import { writeExport } from '../transfer/export/writeExport';
 import { leavesRoom } from '../transfer/needRoom';
 import type { Core } from './createStores';

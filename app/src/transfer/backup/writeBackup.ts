@@ -6,7 +6,7 @@ import { inBlocks, type Pieces } from '../../formats/inBlocks';
 import { packTar, type TarFile } from '../../formats/tar/packTar';
 import type { ByteSink } from '../../ports/bytes';
 import type { Ports } from '../../ports/Ports';
-import { fillSink } from '../export/fillSink';
+import { fillSink } from '../fillSink';
 import { sha256Of } from '../sha256Of';
 import { CHECKSUMS_FOLDER, ITEMS_FOLDER, MANIFEST } from './format';
 import { manifestOf, planParts, type PlannedFile } from './planBackup';

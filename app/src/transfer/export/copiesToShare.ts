@@ -1,7 +1,7 @@
 import { MEDIA_FORMATS } from '../../domain/media';
 import type { SharedFile } from '../../ports/Share';
 import type { ExportJob } from './ExportJob';
-import { fillSink } from './fillSink';
+import { fillSink } from '../fillSink';
 import { forEachCopy } from './forEachCopy';
 
 export async function copiesToShare(job: ExportJob): Promise<SharedFile[]> {

@@ -2,7 +2,7 @@ import type { ExportOptions } from '../../domain/exportOptions';
 import { chunksOf } from '../../formats/chunksOf';
 import { contentOf } from '../../formats/content';
 import type { ExportJob } from './ExportJob';
-import type { Output } from './fillSink';
+import type { Output } from '../fillSink';
 
 /** Each format's code is loaded when it is first used, to keep it out of the app's start. */
 export async function writeExport(job: ExportJob, options: ExportOptions, output: Output): Promise<void> {

@@ -2,7 +2,7 @@ import { safeName } from '../../domain/fileNames';
 import type { Bytes } from '../../formats/binary';
 import { zipWriter } from '../../formats/zipWriter';
 import type { ExportJob } from './ExportJob';
-import type { Output } from './fillSink';
+import type { Output } from '../fillSink';
 import { forEachCopy } from './forEachCopy';
 
 export async function writeZip(job: ExportJob, csv: Bytes | null, output: Output): Promise<void> {

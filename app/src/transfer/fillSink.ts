@@ -1,4 +1,4 @@
-import type { ByteSink } from '../../ports/bytes';
+import type { ByteSink } from '../ports/bytes';
 
 export type Output = Pick<ByteSink, 'write'>;
 
