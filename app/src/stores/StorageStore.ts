@@ -18,7 +18,11 @@ export class StorageStore {
   async check() {
     const { dialogs, jobs, library } = this.app;
     const findings = await jobs.run('Checking library', (work) => library.check(work));
-    if (findings) dialogs.report('Library checked', findings);
+    if (!findings) return;
+    dialogs.report(
+      'Library checked',
+      findings.length > 0 ? findings : ['Every item matches its file. Nothing needed mending.'],
+    );
   }
 
   async deleteAll() {

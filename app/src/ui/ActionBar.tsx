@@ -1,15 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { BAR_TEXT_SCALE } from './Header';
 import { Icon, type Glyph } from './Icon';
-import { Tappable } from './Tappable';
+import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 import { measure, radius, space } from './theme';
 
-interface Action {
-  label: string;
+interface Action extends Pick<TappableProps, 'ref' | 'label' | 'onPress' | 'disabled'> {
   glyph: Glyph;
-  onPress: () => void;
-  disabled?: boolean;
   /** Makes it a switch. */
   on?: boolean;
 }

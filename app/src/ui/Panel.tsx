@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalLayer } from './ModalLayer';
 import { duration, easing } from './motion';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
@@ -43,13 +44,7 @@ export function Panel({ title, onClose, actions, centered, maxWidth, above, chil
   }));
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <Animated.View
         style={[StyleSheet.absoluteFill, styles.backdrop, fading]}
         onStartShouldSetResponder={() => true}
@@ -77,7 +72,7 @@ export function Panel({ title, onClose, actions, centered, maxWidth, above, chil
         </View>
       </KeyboardAvoidingView>
       {above}
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface TappableProps extends Omit<
+  ComponentProps<typeof Pressable>,
+  'style' | 'children' | 'onPress'
+> {
   /** The accessible name. */
   label: string;
   onPress: () => void;
@@ -16,6 +19,12 @@ export function Tappable({ label, role = 'button', disabled, onPress, style, ...
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
+      onKeyDown={(event) => {
+        // A browser presses only buttons with Space, and people expect it of switches and radios too.
+        if (role === 'button' || disabled || event.nativeEvent.key !== ' ') return;
+        event.preventDefault();
+        onPress();
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
@@ -29,6 +30,7 @@ export const JobCards = observer(function JobCards() {
 
 const JobCard = observer(function JobCard({ job }: { job: Job }) {
   const colors = useColors();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const [shown, setShown] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setShown(true), SHOW_AFTER_MS);

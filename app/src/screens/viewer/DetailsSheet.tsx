@@ -1,7 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ComponentRef } from 'react';
 import { useForm } from 'react-hook-form';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { detailsSchema, detailsText } from '../../domain/details';
 import type { MediaItem } from '../../domain/media';
@@ -34,7 +34,7 @@ export function DetailsSheet({ item, items, beside, onUnsaved, onClose }: Props)
     resolver: valibotResolver(detailsSchema(item, settings.currency, ports.now())),
     reValidateMode: 'onSubmit',
   });
-  const { isDirty, isSubmitting } = formState;
+  const { isDirty } = formState;
 
   // The fields stay mounted from item to item, so that the keyboard stays up.
   const fill = useEffectEvent(() => reset(detailsText(item, settings.currency), { keepFieldsRef: true }));
@@ -44,6 +44,8 @@ export function DetailsSheet({ item, items, beside, onUnsaved, onClose }: Props)
     onUnsaved(isDirty);
     return () => onUnsaved(false);
   }, [isDirty, onUnsaved]);
+  const sheet = useRef<ComponentRef<typeof View>>(null);
+  useEffect(() => sheet.current?.focus(), []);
   useUnsavedScreen(isDirty);
   const dismiss = useDiscardGuard(isDirty, onClose);
   useKey('Escape', dismiss);
@@ -52,19 +54,17 @@ export function DetailsSheet({ item, items, beside, onUnsaved, onClose }: Props)
     // Taken first, since a corrected date changes the order.
     const next = items.at(items.index + 1);
     await library.items.annotate(item.id, details);
-    if (next && details.amount && !item.amount) {
+    if (next && !next.amount && details.amount && !item.amount) {
       items.follow(next.id);
       setFocus('amount');
     } else {
       onClose();
     }
   });
-  const save = () => {
-    if (!isSubmitting) notices.watch(submit(), "Couldn't save; try again");
-  };
-  // The plain number pads have no minus for a refund, and no Enter.
+  const save = () => notices.watch(submit(), "Couldn't save; try again");
+  // An iPhone's number pads have no minus for a refund, and no Enter.
   const typing = {
-    keyboardType: 'numbers-and-punctuation',
+    keyboardType: Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation',
     autoComplete: 'off',
     autoCorrect: false,
     blurOnSubmit: false,
@@ -73,9 +73,14 @@ export function DetailsSheet({ item, items, beside, onUnsaved, onClose }: Props)
 
   return (
     <View
+      ref={sheet}
+      tabIndex={-1}
       role="dialog"
       aria-label="Details"
-      style={[{ backgroundColor: colors.card }, beside ? [styles.beside, { paddingTop: top }] : styles.below]}
+      style={[
+        { backgroundColor: colors.card, outlineWidth: 0, outlineStyle: 'solid' },
+        beside ? [styles.beside, { paddingTop: top }] : styles.below,
+      ]}
     >
       <Header exit="Cancel" title="Details" onExit={dismiss}>
         <HeaderButton label="Save" onPress={save} />

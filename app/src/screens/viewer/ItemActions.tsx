@@ -3,7 +3,8 @@ import Info from 'lucide-react-native/icons/info';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import type { View } from 'react-native';
 import type { MediaItem } from '../../domain/media';
 import { useStores } from '../../stores/useStores';
 import { ActionBar } from '../../ui/ActionBar';
@@ -14,13 +15,21 @@ interface Props {
   item: MediaItem;
   /** Someone who has not authenticated may only delete what they have just shot. */
   visiting: boolean;
+  detailsOpen: boolean;
   onDetails: () => void;
 }
 
-export function ItemActions({ item, visiting, onDetails }: Props) {
+export function ItemActions({ item, visiting, detailsOpen, onDetails }: Props) {
   const { exports, items } = useStores();
   const navigator = useNavigator();
   const [moving, setMoving] = useState(false);
+  const detailsButton = useRef<ComponentRef<typeof View>>(null);
+  useEffect(() => {
+    const button = detailsButton.current;
+    // The sheet gives the focus back when it closes.
+    if (detailsOpen) return () => button?.focus();
+  }, [detailsOpen]);
+
   const { id, kind, projectId } = item;
   const selection = { projectId, ids: [id] };
   const remove = { label: 'Delete', glyph: Trash, onPress: () => void items.remove(selection, kind) };
@@ -35,7 +44,7 @@ export function ItemActions({ item, visiting, onDetails }: Props) {
             glyph: PencilLine,
             onPress: () => navigator.navigate('Markup', { projectId, mediaId: id }),
           },
-          { label: 'Details', glyph: Info, onPress: onDetails },
+          { label: 'Details', glyph: Info, ref: detailsButton, onPress: onDetails },
           { label: 'Move', glyph: FolderInput, onPress: () => setMoving(true) },
           remove,
         ]}

@@ -65,8 +65,10 @@ export class ItemWindow {
   }
 
   follow(id: string) {
+    const [index] = [...this.items].find(([, item]) => item.id === id) ?? [];
     this.followedId = id;
-    this.refresh();
+    if (index === undefined) this.refresh();
+    else this.moveTo(index);
   }
 
   refresh() {
