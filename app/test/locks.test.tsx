@@ -80,15 +80,15 @@ test.each([['inactive'], ['background']])(
 );
 
 test('a prompt that never answers can be retried, and its late answer opens nothing', async () => {
-  const late = Promise.withResolvers();
-  const { ports, lock } = await launchLocked(() => late.promise);
+  let answerLate;
+  const { ports, lock } = await launchLocked(() => new Promise((resolve) => (answerLate = resolve)));
   await press(ROW);
   await waitFor(() => expect(lock.prompts).toBe(1));
   lock.answer = 'passed';
   await press('Unlock');
   await waitFor(() => expect(pictures().length).toBe(2));
   await enterPhase(ports, 'background', 'active');
-  await act(async () => late.resolve('passed'));
+  await act(async () => answerLate('passed'));
   await screen.findByText('This project is locked');
   expectNothingShown();
 });
@@ -97,15 +97,15 @@ test('our own picker covers the project without locking it, unless the user stay
   let awayMs = 0;
   const { ports } = await launchLocked('passed', { now: () => new Date(Date.now() + awayMs) });
   async function pickNothing(minutes) {
-    const picking = Promise.withResolvers();
-    ports.pickers.pickMedia = () => picking.promise;
+    let pick;
+    ports.pickers.pickMedia = () => new Promise((resolve) => (pick = resolve));
     await press('More');
     await press('Import');
     await enterPhase(ports, 'background');
     expect(screen.getByLabelText(COVER)).toBeOnTheScreen();
     awayMs += minutes * 60_000;
     await enterPhase(ports, 'active');
-    await act(async () => picking.resolve([]));
+    await act(async () => pick([]));
   }
   await press(ROW);
   await pickNothing(1);

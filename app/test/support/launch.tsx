@@ -1,10 +1,12 @@
 import { act, cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createApp } from '../../src/createApp';
 import { openLibrary } from '../../src/library/openLibrary';
 import { testPorts } from './testPorts';
 
 jest.mock('expo-video', () => require('../standIns/expoVideo'));
 
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 configure({ asyncUtilTimeout: 10_000 });
 
 let openConnections = 0;

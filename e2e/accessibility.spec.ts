@@ -1,0 +1,59 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from './support/test';
+import { tour } from './support/tour';
+
+test('axe finds no serious fault on any screen, light or dark', async ({ app, page }) => {
+  test.slow();
+  async function faults() {
+    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  }
+  await tour(app, async (name) => {
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({ colorScheme });
+      // Polled, because contrast is low while something fades in.
+      await expect.poll(faults, `${name}, ${colorScheme}`).toEqual([]);
+    }
+  });
+});
+
+test('the main job can be done by keyboard alone', async ({ app, page }) => {
+  async function use(name, key = 'Enter') {
+    const control = app.control(name).last();
+    await expect(control).toBeEnabled();
+    for (let tabs = 0; !(await control.evaluate((element) => element.matches(':focus'))); tabs++) {
+      expect(tabs, `Tab reaches ${name}`).toBeLessThan(40);
+      await page.keyboard.press('Tab');
+    }
+    await page.keyboard.press(key);
+  }
+  await use('New project');
+  await page.keyboard.type('Deck');
+  await use('Teal', 'Space');
+  await expect(app.control('Teal')).toBeChecked();
+  await use('Save');
+  await expect(app.control('New project')).toBeFocused();
+
+  for (const name of [
+    'Open camera',
+    'Take photo',
+    'Close camera',
+    'Deck, 1 item',
+    /^Photo, /,
+    'Edit',
+    'Arrow',
+    'Add',
+  ])
+    await use(name);
+  await page.keyboard.press('ArrowLeft');
+  await use('Save');
+  await use('Details');
+  await expect(page.getByRole('dialog', { name: 'Details' })).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(app.control('Details')).toBeFocused();
+  await use('Delete');
+  await use('Delete');
+  await expect(app.text('No photos yet')).toBeVisible();
+});

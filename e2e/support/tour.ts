@@ -1,0 +1,50 @@
+import type { AppPage } from './AppPage';
+import { days, openProjectWith } from './datedCards';
+
+const LONG_NAME = 'Kitchen and downstairs bathroom remodel at 1428 Elm Street W';
+
+/** Stops at every screen and sheet that a new, free user can reach. */
+export async function tour(app: AppPage, stop: (name: string) => Promise<void>, picture?) {
+  const visit = async (name: string, ...controls: (string | RegExp)[]) => {
+    await app.press(...controls);
+    await stop(name);
+  };
+  await visit('no projects');
+  await visit('editor', 'Create', 'Save');
+  await app.press('Cancel');
+  await app.createProject('Receipts');
+  await visit('no photos', 'Receipts, 0 items');
+  await app.press('Back');
+
+  await openProjectWith(app, LONG_NAME, days(10, 5), { picture });
+  await visit('camera', 'Open camera', 'Take photo');
+  await app.press('Video', 'Start recording');
+  await app.text(/0:0[2-9]/).waitFor();
+  await visit('picker', 'Stop recording', /^Project: /);
+  await visit('video', 'Cancel', 'Close camera', /^Video, /);
+
+  await app.press('Close', /^Photo, Feb 15/, 'Details');
+  await app.field('Note').fill('Tile delivered cracked, two boxes');
+  await app.field('Amount').fill('1,234');
+  await visit('details', 'Save');
+  await app.field('Amount').fill('1,234.50');
+  await visit('viewer', 'Save', 'Cancel', 'Previous');
+  await visit('crop', 'Edit', 'Square');
+  await visit('markup', 'Arrow', 'Add');
+  await visit('compare', 'Save', 'Compare', /^Photo, Feb 10/, 'Slider');
+  await visit('side by side', 'Side by side');
+  await visit('grid', 'Close', 'Close');
+  await visit('selection', 'All of February 2024');
+  await visit('export', 'Export', 'PDF report');
+  await visit('question', 'Cancel', 'Delete');
+  await visit('menu', 'Cancel', 'Cancel', 'More');
+  await visit('projects', 'Cancel', 'Back');
+  await app.press('Search');
+  await app.field('Search').fill('re');
+  await visit('search');
+  await visit('settings', 'Cancel', 'Settings');
+  await visit('backup', /^Back up/);
+  await visit('sign in', 'Cancel', /^Sign in/);
+  await app.open();
+  await visit('upgrade', 'New project');
+}
