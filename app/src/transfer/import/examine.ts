@@ -19,12 +19,13 @@ const SIZE_LIMITS = {
 /** A time without an offset may come from a zone that is ahead of the device's. */
 const CLOCK_SLACK_MS = 26 * 3_600_000;
 
+export interface Examined {
+  format: MediaFormat;
+  capturedAt: string;
+}
+
 /** What a file is and when it was shot, without decoding it. Throws the reason if it cannot come in. */
-export async function examine(
-  file: PickedFile,
-  source: ByteSource,
-  now: Date,
-): Promise<{ format: MediaFormat; capturedAt: string }> {
+export async function examine(file: PickedFile, source: ByteSource, now: Date): Promise<Examined> {
   if (source.size === 0) throw new UserError('The file is empty.');
   const format = await sniffFormat(source);
   if (!format) throw new UserError('It is not a JPEG, PNG, WebP, HEIC, MP4, MOV or WebM file.');
