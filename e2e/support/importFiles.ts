@@ -20,6 +20,7 @@ export async function pickFiles(app: AppPage, controls: string[], files: Offered
 export async function importFiles(app: AppPage, files: Offered[]) {
   const before = (await app.storedMedia()).length;
   await pickFiles(app, ['More', 'Import'], files);
+  await app.text(new RegExp(`^Imported ${files.length} items?$`)).waitFor({ timeout: 120_000 });
+  // That toast may be an earlier import's.
   await expect.poll(() => app.storedMedia(), { timeout: 60_000 }).toHaveLength(before + files.length);
-  await app.text(new RegExp(`^Imported ${files.length} items?$`)).waitFor();
 }
