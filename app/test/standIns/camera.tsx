@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
-import { clip } from '../support/clip';
-import { jpeg } from '../support/seed';
+import { clip, jpeg } from '../support/seed';
 
 export const FULL_CAMERA = {
   canSwitch: true,

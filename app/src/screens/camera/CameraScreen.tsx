@@ -1,5 +1,4 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -25,12 +24,16 @@ export const CameraScreen = observer(function CameraScreen({ navigation, route }
   const projectId = route.params?.projectId ?? (asks ? undefined : projects.lastUsed?.id);
   const hasProjects = projects.all.length > 0;
   const [choosing, setChoosing] = useState(hasProjects && !projectId);
-  const overlay = useOverlay(route.params?.overlayId);
+  const overlayId = route.params?.overlayId;
+  const overlay = useOverlay(overlayId);
 
   useLayoutEffect(() => capture.visit(), [capture]);
   useLayoutEffect(() => {
     if (focused) capture.aimAt(projectId ?? null);
   }, [capture, focused, projectId]);
+  useLayoutEffect(() => {
+    if (overlayId) capture.controls.choose({ mode: 'photo' });
+  }, [capture, overlayId]);
   useFocusEffect(useCallback(() => viewfinder.show(), [viewfinder]));
 
   function pick({ id }: Project) {
@@ -43,7 +46,6 @@ export const CameraScreen = observer(function CameraScreen({ navigation, route }
 
   return (
     <Screen>
-      {focused && <StatusBar style="light" />}
       <View style={styles.fill}>
         {focused && viewfinder.running && <LiveView overlay={overlay?.shown ? overlay.item : null} />}
         <TopBar onChooseProject={startChoosing} />

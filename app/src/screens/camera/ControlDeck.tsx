@@ -8,12 +8,13 @@ import { measure, space } from '../../ui/theme';
 import { LastCaptureButton } from './LastCaptureButton';
 import { ManualPanel } from './ManualPanel';
 import { ModeSwitch } from './ModeSwitch';
+import { RecordingTime } from './RecordingTime';
 import { Shutter } from './Shutter';
 import { Tool } from './Tool';
 import { ToolRow } from './ToolRow';
 
-/** With Manual folded away. */
-export const DECK_HEIGHT = 220;
+/** From the safe area's edge, with Manual folded away. */
+export const DECK_HEIGHTS = { whole: 220, shutterRow: 104 };
 
 export const ControlDeck = observer(function ControlDeck() {
   const { capture, plan } = useStores();
@@ -25,7 +26,7 @@ export const ControlDeck = observer(function ControlDeck() {
     <View style={[styles.deck, { paddingBottom: bottom + space.xl }]}>
       {manualOpen && plan.isPremium && abilities && !capture.clip.busy && <ManualPanel ranges={abilities} />}
       <ToolRow manualOpen={manualOpen} onToggleManual={() => setManualOpen(!manualOpen)} />
-      <ModeSwitch />
+      {capture.clip.recording ? <RecordingTime /> : <ModeSwitch />}
       <View style={styles.shutterRow}>
         <LastCaptureButton style={styles.beside} />
         <Shutter />

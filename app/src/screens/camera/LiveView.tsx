@@ -1,30 +1,16 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fitInside } from '../../domain/geometry';
 import type { MediaItem } from '../../domain/media';
 import type { PreviewProps } from '../../ports/Camera';
 import { useStores } from '../../stores/useStores';
 import { overPicture, radius } from '../../ui/theme';
 import { MediaImage } from '../shared/MediaImage';
 import { Blink } from './Blink';
-import { DECK_HEIGHT } from './ControlDeck';
 import { FocusAndZoom } from './FocusAndZoom';
 import { Label } from './Label';
-import { TOP_BAR_HEIGHT } from './TopBar';
 import { Upright } from './Upright';
-
-/** The largest place for the whole frame, and as clear of the controls as its shape allows. */
-function useFramePlace(aspectRatio: number) {
-  const screen = useSafeAreaFrame();
-  const insets = useSafeAreaInsets();
-  const room = { width: screen.width - insets.left - insets.right, height: screen.height - insets.top };
-  const size = fitInside({ width: aspectRatio, height: 1 }, room);
-  const spare = room.height - size.height;
-  const between = spare - TOP_BAR_HEIGHT - DECK_HEIGHT - insets.bottom;
-  return { ...size, top: spare < TOP_BAR_HEIGHT ? spare / 2 : TOP_BAR_HEIGHT + Math.max(0, between / 2) };
-}
+import { useFramePlace } from './useFramePlace';
 
 /** The preview and what is drawn over it. The camera runs while this is mounted. */
 export const LiveView = observer(function LiveView({ overlay }: { overlay: MediaItem | null }) {

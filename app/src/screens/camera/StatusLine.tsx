@@ -1,24 +1,21 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import Layers from 'lucide-react-native/icons/layers-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { DISK_MESSAGES } from '../../domain/diskSpace';
-import { formatDuration } from '../../domain/wording';
 import { useStores } from '../../stores/useStores';
 import { Icon } from '../../ui/Icon';
-import { overPicture, radius, space, useColors } from '../../ui/theme';
+import { radius, space, useColors } from '../../ui/theme';
 import { Label } from './Label';
 import { Tool } from './Tool';
 import type { Overlay } from './useOverlay';
 
 /** What shows under the project chip, only while it applies. */
 export const StatusLine = observer(function StatusLine({ overlay }: { overlay: Overlay | null }) {
-  const { clip, disk } = useStores().capture;
+  const { disk } = useStores().capture;
   const colors = useColors();
   return (
     <View style={styles.line}>
-      {clip.recording && <RecordingTime seconds={clip.elapsedSec} />}
       {disk.level !== 'plenty' && (
         <View accessible role="alert" style={[styles.warning, { backgroundColor: colors.card }]}>
           <Icon glyph={TriangleAlert} size={20} tone={disk.level === 'full' ? 'danger' : 'warning'} />
@@ -42,25 +39,8 @@ export const StatusLine = observer(function StatusLine({ overlay }: { overlay: O
   );
 });
 
-function RecordingTime({ seconds }: { seconds: number }) {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return (
-    <View accessible role="timer" style={styles.time}>
-      <Label variant="heading" digits>
-        {formatDuration(seconds)}
-      </Label>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   line: { alignItems: 'center', gap: space.sm, padding: space.md, pointerEvents: 'box-none' },
-  time: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radius.sm,
-    backgroundColor: overPicture.recording,
-  },
   warning: {
     maxWidth: '100%',
     flexDirection: 'row',

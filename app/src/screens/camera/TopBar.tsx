@@ -19,27 +19,14 @@ import { Tool } from './Tool';
 export const TOP_BAR_HEIGHT = 64;
 
 export const TopBar = observer(function TopBar({ onChooseProject }: { onChooseProject: () => void }) {
-  const { project, committed, controls } = useStores().capture;
+  const { committed, controls } = useStores().capture;
   const { timerSec } = controls.chosen;
   const navigator = useNavigator();
-  const colors = useColors();
   const [adjusting, setAdjusting] = useState(false);
   return (
     <View style={styles.bar}>
       <Tool label="Close camera" glyph={X} onPress={() => navigator.goBack()} />
-      <Tappable
-        label={project ? `Project: ${project.name}` : 'No project chosen'}
-        disabled={committed}
-        onPress={onChooseProject}
-        style={[styles.chip, { backgroundColor: colors.card }]}
-      >
-        {project && <Dot color={project.color} />}
-        <Label numberOfLines={1} style={styles.name}>
-          {project?.name ?? 'No project'}
-        </Label>
-        {project?.locked && <Icon glyph={Lock} size={14} tone="secondary" />}
-        <Icon glyph={ChevronDown} size={16} tone="secondary" />
-      </Tappable>
+      <ProjectChip onPress={onChooseProject} />
       <Tool
         label="Grid and timer"
         glyph={Ellipsis}
@@ -54,6 +41,32 @@ export const TopBar = observer(function TopBar({ onChooseProject }: { onChoosePr
       />
       {adjusting && <GridAndTimerSheet onClose={() => setAdjusting(false)} />}
     </View>
+  );
+});
+
+const ProjectChip = observer(function ProjectChip({ onPress }: { onPress: () => void }) {
+  const { project, committed } = useStores().capture;
+  const style = [styles.chip, { backgroundColor: useColors().card }];
+  const face = (
+    <>
+      {project && <Dot color={project.color} />}
+      <Label numberOfLines={1} style={styles.name}>
+        {project?.name ?? 'No project'}
+      </Label>
+      {project?.locked && <Icon glyph={Lock} size={14} tone="secondary" />}
+    </>
+  );
+  // Not a dimmed button, because where the clip is going should stay plain to see.
+  if (committed) return <View style={style}>{face}</View>;
+  return (
+    <Tappable
+      label={project ? `Project: ${project.name}` : 'No project chosen'}
+      onPress={onPress}
+      style={style}
+    >
+      {face}
+      <Icon glyph={ChevronDown} size={16} tone="secondary" />
+    </Tappable>
   );
 });
 

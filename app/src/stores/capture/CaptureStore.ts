@@ -1,5 +1,4 @@
 import { makeAutoObservable, observableRef, reaction, runInAction, when } from 'mobx';
-import { UnreadableMediaError, UserError } from '../../domain/errors';
 import type { ProjectSummary } from '../../domain/project';
 import type { MediaFacts, Staged } from '../../library/Library';
 import type { CameraSession } from '../../ports/Camera';
@@ -10,16 +9,12 @@ import { CameraControls } from './CameraControls';
 import { ClipRecorder } from './ClipRecorder';
 import { Countdown } from './Countdown';
 import { DiskWatch } from './DiskWatch';
+import { inspectClip, judgeClip, LeftForNextStart } from './finishedClip';
 import { LastCapture } from './LastCapture';
 import type { LiveCamera } from './LiveCamera';
 import { Viewfinder } from './Viewfinder';
 
-const SHORTEST_INTERRUPTED_SEC = 1;
 const ADJUSTING_PATIENCE_MS = 3000;
-const EARLY_ENDINGS = {
-  interrupted: 'Recording was interrupted.',
-  diskFull: 'Recording stopped because storage is almost full.',
-};
 
 /** A staged file that is ready for its row, and what the user should hear once it has one. */
 interface Shot {
@@ -126,14 +121,19 @@ export class CaptureStore {
     const { library, notices, ports } = this.app;
     const isPhoto = this.controls.mode === 'photo';
     const format = isPhoto ? 'jpg' : ports.camera.clipFormat;
-    const staged = library.intake.stage({ projectId, format, capturedAt: ports.now().toISOString(), origin: 'capture' });
+    const staged = library.intake.stage({
+      projectId,
+      format,
+      capturedAt: ports.now().toISOString(),
+      origin: 'capture',
+    });
     if (isPhoto && live.adjusting) {
       await when(() => !live.adjusting, { timeout: ADJUSTING_PATIENCE_MS }).catch(() => undefined);
     }
     const held = { orientation: this.viewfinder.orientation, manual: live.exposure.applied };
     const shooting = isPhoto ? this.photograph(live.session, staged) : this.film(live.session, staged);
     const { facts, remark } = await shooting.catch(async (failure: unknown) => {
-      await library.intake.discard(staged);
+      if (!(failure instanceof LeftForNextStart)) await library.intake.discard(staged);
       throw failure;
     });
     this.last.show(await this.during('saving', library.intake.add(staged, { ...held, ...facts })));
@@ -152,35 +152,10 @@ export class CaptureStore {
 
   private async film(session: CameraSession, staged: Staged): Promise<Shot> {
     const { uhd } = this.controls;
-    const ending = await this.viewfinder.holdingSetup(() => this.clip.record(session, staged.filePath));
-    const facts = await this.during('saving', this.inspectClip(staged));
-    const early = ending !== 'asked' && EARLY_ENDINGS[ending];
-    if (early && (facts.durationSec ?? 0) < SHORTEST_INTERRUPTED_SEC) {
-      throw new UserError(`${early} The video was under a second long, so it wasn't kept.`);
-    }
-    const remarks = [
-      early && `${early} The video so far is saved.`,
-      uhd &&
-        facts.resolution !== '4k' &&
-        `The camera couldn't record 4K, so this video is ${facts.width}×${facts.height}.`,
-    ];
-    return { facts, remark: remarks.filter(Boolean).join(' ') };
-  }
-
-  private async inspectClip(staged: Staged): Promise<MediaFacts> {
-    const inBackground = () => this.viewfinder.phase === 'background';
-    const beganInBackground = inBackground();
-    try {
-      return await this.app.library.intake.inspect(staged);
-    } catch (cause) {
-      if (!(cause instanceof UnreadableMediaError)) throw cause;
-      if (!beganInBackground && !inBackground()) {
-        throw new UserError("The recording ended before it could be played, so it wasn't kept.", { cause });
-      }
-      // A system may withhold its decoders from a hidden app, which says nothing about the clip.
-      await when(() => !inBackground());
-      return this.inspectClip(staged);
-    }
+    const { viewfinder } = this;
+    const ending = await viewfinder.holdingSetup(() => this.clip.record(session, staged.filePath));
+    const facts = await this.during('saving', inspectClip(this.app.library.intake, staged, viewfinder));
+    return { facts, remark: judgeClip(facts, { ending, uhd }) };
   }
 
   private during<T>(step: 'capturing' | 'saving', work: Promise<T>): Promise<T> {

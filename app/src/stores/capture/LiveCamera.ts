@@ -1,7 +1,7 @@
 import { compareStructural, makeObservable, observableRef, reaction, runInAction } from 'mobx';
-import pLimit from 'p-limit';
 import type { ManualExposure } from '../../domain/media';
 import type { CameraSession } from '../../ports/Camera';
+import { coalesce } from '../coalesce';
 import type { Notices } from '../Notices';
 import type { CameraControls } from './CameraControls';
 
@@ -48,16 +48,15 @@ export class LiveCamera {
     apply: (value: CameraControls[Name]) => Promise<void>,
   ) {
     const { signal } = this.following;
-    const inTurn = pLimit(1);
-    const send = (value: CameraControls[Name]) => {
-      // A finger moves faster than a camera answers, and only the newest value matters.
-      inTurn.clearQueue();
-      inTurn(() => (signal.aborted ? undefined : apply(value))).catch(() => {
-        if (signal.aborted || value === plain) return;
+    // A finger moves faster than a camera answers, and only the newest value matters.
+    const send = coalesce(
+      async () => (signal.aborted ? undefined : apply(this.controls[name])),
+      () => {
+        if (signal.aborted || this.controls[name] === plain) return;
         this.controls.choose({ [name]: plain });
         this.notices.error(refusal);
-      });
-    };
+      },
+    );
     reaction(() => this.controls[name], send, { fireImmediately: true, signal });
   }
 }

@@ -19,8 +19,8 @@ export function createDarkroom() {
   let parked = 0;
 
   /** An open frame holds one of the camera's few buffers, and megabytes. One that must wait does so on disk. */
-  function park(frame: VideoFrame, { thumbPath }: PhotoRequest): Promise<Negative> {
-    return porter((worker) => worker.park(handOver(frame), `${thumbPath}.${parked++}.frame`));
+  function park(frame: VideoFrame, { filePath }: PhotoRequest): Promise<Negative> {
+    return porter((worker) => worker.park(handOver(frame), `${filePath}.${parked++}.frame`));
   }
 
   return {
@@ -29,7 +29,8 @@ export function createDarkroom() {
     /** Starts the workers ahead of the first press. */
     warm() {
       for (const pool of [porter, ...Array.from({ length: size }, () => developers)]) {
-        void pool((worker) => worker.wake());
+        // One that cannot start is tried again at the press, which reports it.
+        pool((worker) => worker.wake()).catch(() => undefined);
       }
     },
 
