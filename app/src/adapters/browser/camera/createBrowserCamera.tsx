@@ -15,6 +15,8 @@ const PROBLEMS: Record<string, CameraProblem> = {
   NotReadableError: 'busy',
 };
 
+const problemOf = (failure: unknown) => PROBLEMS[(failure as Error).name] ?? 'failed';
+
 export function createBrowserCamera(devices: Devices, files: Files): Camera {
   const darkroom = createDarkroom();
   // Many cameras cannot be opened twice, so each use waits for the last to let go.
@@ -47,7 +49,7 @@ export function createBrowserCamera(devices: Devices, files: Files): Camera {
     const start = useEffectEvent((element: Element) => {
       const running = new AbortController();
       withCamera(run, element, props, running.signal).catch((failure: unknown) => {
-        if (!running.signal.aborted) props.onProblem(PROBLEMS[(failure as Error).name] ?? 'failed');
+        if (!running.signal.aborted) props.onProblem(problemOf(failure));
       });
       return () => {
         running.abort();
@@ -59,28 +61,30 @@ export function createBrowserCamera(devices: Devices, files: Files): Camera {
     return <div ref={host} aria-hidden style={{ position: 'absolute', inset: 0 }} />;
   }
 
-  async function lookAtMainCamera() {
-    if (!(await isCameraAllowed(devices))) return null;
-    const { track, canSwitch } = await openCamera(devices, 'back');
-    mainAbilities = abilitiesOf(track, canSwitch);
-    track.stop();
-    return mainAbilities;
+  const lookAtMainCamera = () =>
+    withCamera(async () => {
+      const { track, canSwitch } = await openCamera(devices, 'back');
+      mainAbilities = abilitiesOf(track, canSwitch);
+      track.stop();
+    });
+
+  /** A browser asks for a device only when it is opened. */
+  async function tryOut(device: 'camera' | 'microphone') {
+    if (device === 'microphone') stopTracks(await devices.getUserMedia({ audio: true }));
+    else if (!(await isCameraAllowed(devices))) await lookAtMainCamera();
   }
 
   return {
     Preview,
     clipFormat: CLIP.format,
-    // The browser asks for the camera when the preview opens it, and a refusal arrives as a problem.
-    requestAccess: async (device) =>
-      device === 'camera' ||
-      devices
-        .getUserMedia({ audio: true })
-        .then(stopTracks)
-        .then(
-          () => true,
-          () => false,
-        ),
-    openSettings: () => Promise.resolve(false),
-    describe: async () => mainAbilities ?? withCamera(lookAtMainCamera).catch(() => null),
+    requestAccess: (device) =>
+      tryOut(device).then(
+        () => true,
+        (failure: unknown) => problemOf(failure) !== 'denied',
+      ),
+    async describe() {
+      if (!mainAbilities && (await isCameraAllowed(devices))) await lookAtMainCamera().catch(() => undefined);
+      return mainAbilities;
+    },
   };
 }

@@ -35,9 +35,14 @@ export async function openCamera(devices: Devices, facing: Facing) {
     ...(id ? { deviceId: { exact: id } } : { facingMode: facing === 'back' ? 'environment' : 'user' }),
     width: BEYOND_ANY_CAMERA,
     height: BEYOND_ANY_CAMERA,
-    zoom: true,
   };
-  const [track] = (await devices.getUserMedia({ video })).getVideoTracks();
+  const zooming = { ...video, zoom: true };
+  const stream = await devices.getUserMedia({ video: zooming }).catch(async (failure: unknown) => {
+    // Zoom is a permission of its own, and its refusal fails the whole request.
+    if (await isCameraAllowed(devices)) return devices.getUserMedia({ video });
+    throw failure;
+  });
+  const [track] = stream.getVideoTracks();
   if (!track) throw new DOMException('The stream holds no video', 'NotFoundError');
   return { track, canSwitch: (await findCameras(devices)).front !== undefined };
 }
