@@ -1,0 +1,95 @@
+import sharp from 'sharp';
+import { chromiumOptions } from './support/chromium';
+import { makePremium } from './support/premium';
+import { recordClip, takePhoto } from './support/shooting';
+import { expect, test } from './support/test';
+
+// With no camera, whatever this computer has, the dev build draws one.
+test.use({
+  build: 'dev',
+  launchOptions: chromiumOptions(['--use-fake-device-for-media-stream=device-count=0']),
+  viewport: { width: 900, height: 700 },
+});
+
+const brightness = async (photo) => (await sharp(photo).stats()).channels[1].mean;
+
+async function clippedShare(photo) {
+  const levels = await sharp(photo).raw().toBuffer();
+  return levels.reduce((count, level) => count + Number(level < 3 || level > 252), 0) / levels.length;
+}
+
+async function openWithPremium(app) {
+  await makePremium(app);
+  await app.createProject('Kitchen');
+  await app.press('Open camera');
+}
+
+test('5. Video capture: the 4K option is locked', async ({ app, page }) => {
+  await app.createProject('Kitchen');
+  await app.press('Open camera');
+  for (const [mode, control] of [
+    ['Photo', 'HDR'],
+    ['Photo', 'Manual'],
+    ['Video', '4K'],
+  ]) {
+    await app.press(mode);
+    await expect(app.control(control)).toHaveAccessibleDescription('Locked. Opens Upgrade.');
+    await app.press(control);
+    await expect(page.getByRole('heading', { name: 'Upgrade' })).toBeVisible();
+    await app.press('Close');
+  }
+  expect(await recordClip(app, 1)).toMatchObject({ width: 1920, height: 1080 });
+});
+
+test('6. Premium unlocks: HDR, 4K and the manual sliders', async ({ app, page }) => {
+  await openWithPremium(app);
+  const slider = page.getByRole('slider');
+  async function brightnessAt(key, reading) {
+    await slider.press(key);
+    await expect(slider).toHaveAttribute('aria-valuetext', reading);
+    return brightness(await takePhoto(app));
+  }
+
+  await app.press('Manual');
+  const under = await brightnessAt('Home', '−2.0 EV');
+  const over = await brightnessAt('End', '+2.0 EV');
+  await app.press('ISO');
+  const insensitive = await brightnessAt('Home', 'ISO 50');
+  await app.press('Shutter');
+  const slow = await brightnessAt('End', '1/4');
+  await app.press('Switch camera', 'Switch camera');
+  await expect(app.control('Take photo')).toBeEnabled();
+  await Promise.all([page.getByTestId('focus-mark').waitFor(), page.mouse.click(450, 200)]);
+  expect(Math.abs((await brightness(await takePhoto(app))) - slow)).toBeLessThan(5);
+
+  await app.press('Auto');
+  const plain = await takePhoto(app);
+  expect(Math.max(under, insensitive)).toBeLessThan((await brightness(plain)) - 20);
+  expect(Math.min(over, slow)).toBeGreaterThan((await brightness(plain)) + 20);
+
+  await app.press('HDR');
+  expect(await clippedShare(await takePhoto(app))).toBeLessThan(await clippedShare(plain));
+
+  await app.press('Video', '4K');
+  expect(await recordClip(app, 2)).toMatchObject({ width: 3840, height: 2160 });
+  await app.press('Switch camera');
+  await expect(app.control('4K')).toBeHidden();
+});
+
+test('a failed fusion keeps the middle frame as a plain photo', async ({ app, page }) => {
+  await openWithPremium(app);
+  await app.press('Manual');
+  await page.getByRole('slider').press('ArrowRight');
+  const plain = await takePhoto(app);
+  // As when memory runs out.
+  for (const worker of page.workers().filter((one) => one.url().includes('darkroom'))) {
+    await worker.evaluate(() => {
+      OffscreenCanvasRenderingContext2D.prototype.getImageData = () => new ArrayBuffer(Infinity);
+    });
+  }
+  await app.press('HDR');
+  const kept = await takePhoto(app);
+  await expect(app.text(/it is a plain photo/)).toBeVisible();
+  expect(Math.abs((await brightness(kept)) - (await brightness(plain)))).toBeLessThan(5);
+  expect(await app.storedFiles('pending/')).toEqual([]);
+});
