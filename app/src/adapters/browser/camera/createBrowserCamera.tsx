@@ -82,6 +82,7 @@ export function createBrowserCamera(devices: Devices, files: Files): Camera {
         () => true,
         (failure: unknown) => problemOf(failure) !== 'denied',
       ),
+    openSettings: () => Promise.resolve(false),
     async describe() {
       if (!mainAbilities && (await isCameraAllowed(devices))) await lookAtMainCamera().catch(() => undefined);
       return mainAbilities;
