@@ -73,12 +73,16 @@ describeOn(EVERYTHING, 'Images', (device) => {
     expect(await corners(image)).toEqual(['blue', 'red', 'black', 'green']);
   });
 
-  test('a transparent picture is painted on white', async () => {
+  test('a transparent picture is put on white', async () => {
     const clear = sharp({ create: { ...PORTRAIT, channels: 4, background: '#00000000' } });
     await device.files.write('clear.png', await clear.png().toBuffer());
-    expect(await corners(await painted(device, resizedPhoto('clear.png', PORTRAIT)))).toEqual(
-      Array(4).fill('white'),
-    );
+    await device.images.thumbnail('clear.png', 'photo', 'thumb.jpg');
+    for (const image of [
+      device.stored('thumb.jpg'),
+      await painted(device, resizedPhoto('clear.png', PORTRAIT)),
+    ]) {
+      expect(await corners(image)).toEqual(Array(4).fill('white'));
+    }
   });
 
   test('a stroke has its width and round caps', async () => {

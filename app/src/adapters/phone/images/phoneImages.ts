@@ -2,6 +2,7 @@ import { SaveFormat } from 'expo-image-manipulator';
 import type { VideoThumbnail } from 'expo-video';
 import pLimit from 'p-limit';
 import { Image } from 'react-native';
+import { resizedPhoto } from '../../../domain/drawing';
 import type { Size } from '../../../domain/geometry';
 import { THUMBNAIL_QUALITY, thumbnailSize } from '../../../domain/media';
 import type { Images } from '../../../ports/Images';
@@ -9,7 +10,7 @@ import { fileAt } from '../files/locations';
 import { phoneFiles } from '../files/phoneFiles';
 import { firstFrame } from './firstFrame';
 import type * as Painter from './skiaPainter';
-import { transcode, unreadable } from './systemCodec';
+import { mayBeTransparent, transcode, unreadable } from './systemCodec';
 
 // Importing Skia starts it, which no launch should wait for, and `measureText` cannot await `import()`.
 declare const require: (path: './skiaPainter') => typeof Painter;
@@ -30,20 +31,28 @@ async function writeThumbnail(source: string | VideoThumbnail, size: Size, targe
   return isTurned ? { width: size.height, height: size.width } : { width: size.width, height: size.height };
 }
 
-async function photoThumbnail(uri: string, target: string): Promise<Size> {
+async function photoThumbnail(path: string, target: string): Promise<Size> {
+  const { uri } = fileAt(path);
   const size = await Image.getSize(uri).catch(unreadable);
   // iOS gives no error for a file that is no picture, only a size of nothing.
-  return size.width > 0 ? writeThumbnail(uri, size, target) : unreadable(size);
+  if (size.width === 0) unreadable(size);
+  if (!mayBeTransparent(path)) return writeThumbnail(uri, size, target);
+  // Android's encoder would put it on black.
+  await phoneImages.paint(resizedPhoto(path, thumbnailSize(size)), {
+    path: target,
+    quality: THUMBNAIL_QUALITY,
+  });
+  return size;
 }
 
-async function videoThumbnail(uri: string, target: string): Promise<Size> {
-  const frame = await firstFrame(uri).catch(unreadable);
+async function videoThumbnail(path: string, target: string): Promise<Size> {
+  const frame = await firstFrame(fileAt(path).uri).catch(unreadable);
   return writeThumbnail(frame, frame, target).finally(() => frame.release());
 }
 
 export const phoneImages: Images = {
   thumbnail: (source, kind, target) =>
-    aFewAtATime(() => (kind === 'video' ? videoThumbnail : photoThumbnail)(fileAt(source).uri, target)),
+    aFewAtATime(() => (kind === 'video' ? videoThumbnail : photoThumbnail)(source, target)),
 
   paint: (drawing, { path, quality, thumbPath }) =>
     oneAtATime(async () => {

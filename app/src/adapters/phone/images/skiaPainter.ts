@@ -14,12 +14,12 @@ import {
 } from '@shopify/react-native-skia';
 import { SaveFormat } from 'expo-image-manipulator';
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
-import type { Drawing, PathLayer, PictureLayer, TextLayer } from '../../../domain/drawing';
+import type { Drawing, MeasureText, PathLayer, PictureLayer, TextLayer } from '../../../domain/drawing';
 import { UnreadableMediaError } from '../../../domain/errors';
 import { fileAt } from '../files/locations';
-import { transcode } from './systemCodec';
+import { mayBeTransparent, transcode } from './systemCodec';
 
-type Lettering = Pick<TextLayer, 'text' | 'size' | 'bold'>;
+type Lettering = Parameters<MeasureText>[0];
 
 const NEVER_WRAPS = 1e6;
 
@@ -72,7 +72,7 @@ async function record({ width, height, layers }: Drawing): Promise<SkPicture> {
 async function drawPhoto(canvas: SkCanvas, { path, width, height, transform }: PictureLayer) {
   const [a, b, c, d, e, f] = transform;
   const longSide = Math.ceil(Math.max(width * Math.hypot(a, b), height * Math.hypot(c, d)));
-  const format = /\.(png|webp)$/.test(path) ? SaveFormat.PNG : SaveFormat.JPEG; // PNG keeps transparency.
+  const format = mayBeTransparent(path) ? SaveFormat.PNG : SaveFormat.JPEG;
   const { bytes } = await transcode(fileAt(path).uri, longSide, { format, compress: 1 });
   const encoded = Skia.Data.fromBytes(bytes);
   const photo = Skia.Image.MakeImageFromEncoded(encoded);

@@ -6,6 +6,8 @@ import type { Size } from '../../../domain/geometry';
 import { remove } from '../files/nativeFiles';
 import { writing } from '../files/writing';
 
+export const mayBeTransparent = (path: string) => /\.(png|webp)$/.test(path);
+
 export function unreadable(cause: unknown): never {
   throw new UnreadableMediaError({ cause });
 }
