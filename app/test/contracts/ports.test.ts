@@ -9,3 +9,4 @@ import './deviceLock';
 import './share';
 import './pickers';
 import './cryptography';
+import './wholeApp';
