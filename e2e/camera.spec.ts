@@ -3,20 +3,12 @@ import sharp from 'sharp';
 import { corners, UPRIGHT } from './support/corners';
 import { captured, readClip, recordClip, startRecording, takePhoto } from './support/shooting';
 import { expect, test } from './support/test';
+import { setVisible } from './support/visibility';
 
 async function openCamera(app) {
   await app.createProject('Receipts');
   await app.press('Open camera');
 }
-
-const setHidden = (page, hidden) =>
-  page.evaluate(
-    (value) => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    },
-    hidden ? 'hidden' : 'visible',
-  );
 
 test('3. Photo stays out of the gallery', async ({ app, page }) => {
   const downloads = [];
@@ -90,10 +82,10 @@ test('a clip outlives the background, and a closed page', async ({ app, page }) 
   await openCamera(app);
   await app.press('Video');
   await startRecording(app, 2);
-  const interrupted = await readClip(await captured(app, () => setHidden(page, true)));
+  const interrupted = await readClip(await captured(app, () => setVisible(page, false)));
   expect(interrupted.seconds).toBeGreaterThan(1);
 
-  await setHidden(page, false);
+  await setVisible(page, true);
   await startRecording(app, 3);
   await expect.poll(async () => (await app.storedFiles('pending/'))[0]?.size).toBeGreaterThan(5000);
   await page.reload();
@@ -129,9 +121,9 @@ test('after 20 round trips one camera is live, and none while hidden', async ({ 
   await openCamera(app);
   await app.shoot();
   for (let trip = 0; trip < 20; trip++) {
-    await (trip % 2 ? setHidden(page, true) : app.press('Last capture'));
+    await (trip % 2 ? setVisible(page, false) : app.press('Last capture'));
     await liveCameras(0);
-    await (trip % 2 ? setHidden(page, false) : app.press('Close'));
+    await (trip % 2 ? setVisible(page, true) : app.press('Close'));
     await liveCameras(1);
   }
   expect(await corners(await takePhoto(app))).toEqual(UPRIGHT);

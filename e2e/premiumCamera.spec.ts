@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { chromiumOptions } from './support/chromium';
+import { spread } from './support/gestures';
 import { makePremium } from './support/premium';
 import { recordClip, takePhoto } from './support/shooting';
 import { expect, test } from './support/test';
@@ -38,6 +39,8 @@ test('5. Video capture: the 4K option is locked', async ({ app, page }) => {
     await expect(page.getByRole('heading', { name: 'Upgrade' })).toBeVisible();
     await app.press('Close');
   }
+  await spread(page, [450, 200]);
+  await expect(app.control('Zoom')).toHaveAccessibleDescription(/^[2-4]/);
   expect(await recordClip(app, 1)).toMatchObject({ width: 1920, height: 1080 });
 });
 

@@ -6,6 +6,7 @@ import { UnreadableMediaError } from '../src/domain/errors';
 import { filesUnder } from './standIns/nodeFiles';
 import { enterPhase, find, launch, press, type } from './support/launch';
 import { gone, pictures } from './support/looking';
+import { endPremium, makeEndingPremium, makePremium } from './support/premium';
 import { clip } from './support/seed';
 import { holds, openCamera, record, rowsOf, settled, shoot, startRecording } from './support/shooting';
 
@@ -21,13 +22,6 @@ const tampering =
   ({ ports }) => {
     ports.camera.tamper = (session) => ({ ...session, ...change(session, ports) });
   };
-
-const premium = ({ library, ports }) =>
-  library.entitlement.update({
-    plan: 'premium',
-    source: 'purchase',
-    lastVerifiedAt: ports.now().toISOString(),
-  });
 
 async function nudge(name, steps) {
   const nativeEvent = { actionName: steps > 0 ? 'increment' : 'decrement' };
@@ -77,10 +71,13 @@ describe('acceptance', () => {
   });
 
   test('5. Video capture', async () => {
-    const { ports, project } = await openCamera();
+    let time = Date.now();
+    const { ports, project } = await openCamera({
+      prepare: ({ ports }) => (ports.now = () => new Date(time)),
+    });
     await startRecording();
-    ports.now = () => new Date(Date.now() + 65_000);
-    await screen.findByText(/^1:0\d$/);
+    time += 5000;
+    await screen.findByText('0:05');
     expect(screen.queryByRole('button', { name: 'Project: Receipts' })).toBeNull();
     await press('Stop recording');
     await settled();
@@ -91,7 +88,7 @@ describe('acceptance', () => {
   });
 
   test('6. Premium unlocks: HDR, 4K and the manual sliders', async () => {
-    const { ports, project } = await openCamera({ prepare: premium });
+    const { ports, project } = await openCamera({ prepare: makePremium });
     await press('HDR');
     await shoot();
     await press('Manual');
@@ -178,13 +175,20 @@ describe('choosing the project', () => {
 });
 
 describe('failures', () => {
-  test('a shot that cannot be saved leaves no file, and says so', async () => {
+  test('a shot whose row cannot be written leaves no file, and says so', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
-    const { ports, project } = await openCamera();
-    jest.spyOn(ports.files, 'move').mockImplementationOnce(refuse);
+    let connection;
+    const { ports, project } = await openCamera({
+      prepare({ ports: { sql } }) {
+        const { open } = sql;
+        sql.open = async () => (connection = await open());
+      },
+    });
+    await connection.exec('PRAGMA query_only = ON');
     await press('Take photo');
     await screen.findByText("Couldn't save; try again");
     expect(mediaFiles(ports)).toEqual([]);
+    await connection.exec('PRAGMA query_only = OFF');
     await shoot();
     await holds(ports, project, 1);
   });
@@ -260,7 +264,8 @@ describe('failures', () => {
       await startRecording();
       if (recorder === never) jest.useFakeTimers({ doNotFake: ['setImmediate', 'clearInterval'] });
       await enterPhase(ports, 'background');
-      if (recorder === never) await pass(15_000).then(jest.useRealTimers);
+      if (recorder === never) await pass(15_000);
+      jest.useRealTimers();
       await enterPhase(ports, 'active');
       await screen.findByText(heard);
       await settled();
@@ -287,7 +292,7 @@ describe('controls for everyone', () => {
     await act(() =>
       fireGestureHandler(getByGestureTestId('zoom'), [{ scale: 1 }, { scale: 1 }, { scale: 1.5 }]),
     );
-    await act(() => fireGestureHandler(getByGestureTestId('focus'), [{ x: 30, y: 40 }]));
+    await act(() => fireGestureHandler(getByGestureTestId('focus'), Array(3).fill({ x: 30, y: 40 })));
     await shoot();
     expect(camera.running).toMatchObject([{ flash: 'on', zoom: 3, focus: { x: 30, y: 40 } }]);
 
@@ -317,7 +322,8 @@ describe('controls for everyone', () => {
     await fireEvent.press(shutter);
     await pass(2000);
     expect(screen.getByRole('timer')).toHaveTextContent('1');
-    await pass(1000).then(jest.useRealTimers);
+    await pass(1000);
+    jest.useRealTimers();
     await settled();
     await holds(ports, project, 1);
   });
@@ -374,8 +380,31 @@ describe('Premium', () => {
     }
   });
 
+  test('a lapse takes effect with Camera open, and spares the clip under way', async () => {
+    const { ports, project, camera } = await openCamera({ prepare: makeEndingPremium });
+    await press('HDR');
+    await press('Manual');
+    await nudge('Exposure', 5);
+    await press('Video');
+    await press('4K');
+    await startRecording();
+    const [filming] = camera.running;
+    await endPremium(ports);
+    await screen.findByText(/Premium has ended/);
+    expect(camera.running[0]).toBe(filming);
+    await press('Stop recording');
+    await record();
+    await press('Photo');
+    await shoot();
+    expect(await rowsOf(ports, project)).toMatchObject([
+      { resolution: '4k', manual: { evBias: 0.5 } },
+      { resolution: '1080p', manual: null },
+      { hdr: false, manual: null },
+    ]);
+  });
+
   test('nothing is offered that the chosen camera lacks', async () => {
-    const { ports, project } = await openCamera({ prepare: premium });
+    const { ports, project } = await openCamera({ prepare: makePremium });
     await press('HDR');
     await press('Video');
     await press('4K');
@@ -403,7 +432,7 @@ describe('Premium', () => {
       },
     }));
     const { ports, project } = await openCamera({
-      prepare: (app) => premium(app).then(() => fallingShort(app)),
+      prepare: (app) => makePremium(app).then(() => fallingShort(app)),
     });
     await press('Manual');
     await nudge('Exposure', 1);
