@@ -42,6 +42,22 @@ function paymentOf(purchase: Iap.Purchase, finished = false): Payment | null {
 const isFinished = (purchase: Iap.Purchase) =>
   !('isAcknowledgedAndroid' in purchase) || purchase.isAcknowledgedAndroid === true;
 
+/** The outcome comes as an event, or as the call's own result if iOS has reported that transaction before. */
+function openSheet(orderId: string): Promise<Iap.Purchase> {
+  const listeners: { remove(): void }[] = [];
+  return new Promise<Iap.Purchase>((resolve, reject) => {
+    listeners.push(Iap.purchaseUpdatedListener(resolve), Iap.purchaseErrorListener(reject));
+    const request = {
+      apple: { sku: PREMIUM_PRODUCT_ID, appAccountToken: orderId },
+      google: { skus: [PREMIUM_PRODUCT_ID], obfuscatedAccountId: orderId, obfuscatedProfileId: orderId },
+    };
+    Iap.requestPurchase({ type: 'in-app', request }).then((result) => {
+      const [purchase] = [result].flat();
+      if (purchase) resolve(purchase);
+    }, reject);
+  }).finally(() => listeners.forEach((listener) => listener.remove()));
+}
+
 /** The App Store or Google Play. */
 export function createStorePayments(): PaymentService {
   let paying = false;
@@ -55,27 +71,6 @@ export function createStorePayments(): PaymentService {
     return products[0].displayPrice;
   }
 
-  function openSheet(orderId: string): Promise<Iap.Purchase> {
-    const { promise, resolve, reject } = Promise.withResolvers<Iap.Purchase>();
-    const listeners = [Iap.purchaseUpdatedListener(resolve), Iap.purchaseErrorListener(reject)];
-    paying = true;
-    Iap.requestPurchase({
-      type: 'in-app',
-      request: {
-        apple: { sku: PREMIUM_PRODUCT_ID, appAccountToken: orderId },
-        google: { skus: [PREMIUM_PRODUCT_ID], obfuscatedAccountId: orderId, obfuscatedProfileId: orderId },
-      },
-    }).then((result) => {
-      // iOS tells no listener of a transaction that it has told of before.
-      const [purchase] = [result].flat();
-      if (purchase) resolve(purchase);
-    }, reject);
-    return promise.finally(() => {
-      paying = false;
-      for (const listener of listeners) listener.remove();
-    });
-  }
-
   return {
     store: storeName(),
     price,
@@ -84,7 +79,10 @@ export function createStorePayments(): PaymentService {
     async pay(orderId) {
       // Connects, and loads the product that the sheet shows.
       await price();
-      return openSheet(orderId).then((purchase) => paymentOf(purchase) ?? 'pending', unpaidBy);
+      paying = true;
+      return openSheet(orderId)
+        .then((purchase) => paymentOf(purchase) ?? 'pending', unpaidBy)
+        .finally(() => (paying = false));
     },
 
     async held() {
