@@ -4,11 +4,18 @@ import { createPremiumAccount, makePremium, PASSWORD } from './support/premium';
 import { test as base, expect } from './support/test';
 
 // These tests need a banner and the mailbox, so they share a server of their own.
-const test = base.extend({ apiUrl: async ({ build: _build }, provide) => provide(server.url) });
-let server;
-test.describe.configure({ mode: 'default' });
-test.beforeAll(async () => (server = await forkServer({ seeded: true })));
-test.afterAll(() => server.stop());
+const test = base.extend({
+  seeded: [true, { scope: 'worker' }],
+  server: [
+    async ({ seeded }, provide) => {
+      const server = await forkServer({ seeded });
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+  apiUrl: ({ server }, provide) => provide(server.url),
+});
 test.use({ build: 'dev', expectedConsole: /Failed to load resource/ });
 
 const DAY = 24 * 60 * 60 * 1000;
@@ -147,6 +154,7 @@ test.describe('the production build', () => {
 
   test('a new install resets the password, restores, signs out and in, and deletes the account', async ({
     app,
+    server,
   }) => {
     const { email } = await createPremiumAccount(app);
     await app.press('Settings', 'Upgrade to Premium');

@@ -2,7 +2,7 @@ import type { Request } from '@playwright/test';
 
 const ID = '[\\da-f-]{36}';
 const API_PATHS = new RegExp(
-  `^/api/(account/[a-z-]+|orders(/${ID}/confirmation)?|entitlement|ads(/${ID}/image)?)$`,
+  `^/api/(account/[a-z-]+|orders(/${ID}/confirmation)?|entitlement|dev/refund|ads(/${ID}/image)?)$`,
 );
 const API_FIELDS = ['email', 'password', 'code', 'store', 'proof'];
 

@@ -1,20 +1,19 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { Footer } from '../../ui/Footer';
 import { FormPage } from '../../ui/FormPage';
 import { haptics } from '../../ui/haptics';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
 import type { ScreenProps } from '../shared/routes';
 import { useErrand } from '../shared/useErrand';
 import { BenefitList } from './BenefitList';
 import { Checkout } from './Checkout';
+import { Pitch } from './Pitch';
 
 const RETURN_AFTER_MS = 1500;
 
@@ -38,16 +37,15 @@ export const UpgradeScreen = observer(function UpgradeScreen({ navigation }: Scr
           <Button label="Done" onPress={() => navigation.goBack()} />
         </EmptyState>
       ) : (
-        <FormPage>
-          <View style={{ gap: space.xs }}>
-            <Text role="heading" aria-level={2} variant="largeTitle">
-              Premium
-            </Text>
-            <Text tone="secondary">A project for every job. No subscription.</Text>
-          </View>
-          <BenefitList />
-          <Checkout onErrand={runErrand} />
-        </FormPage>
+        <>
+          <FormPage>
+            <Pitch />
+            <BenefitList />
+          </FormPage>
+          <Footer>
+            <Checkout onErrand={runErrand} />
+          </Footer>
+        </>
       )}
     </Screen>
   );
