@@ -63,9 +63,21 @@ export async function needingSpace<T>(write: () => T | Promise<T>): Promise<T> {
   }
 }
 
+/** Chromium never answers a request for access if the handle is garbage-collected while it waits. */
+const awaitingAccess = new Set<FileSystemFileHandle>();
+
+/** Makes the file if it is missing. */
+export function openAccess(path: string): Promise<FileSystemSyncAccessHandle> {
+  return needingSpace(async () => {
+    const handle = await handleAt(path, true);
+    awaitingAccess.add(handle);
+    return handle.createSyncAccessHandle().finally(() => awaitingAccess.delete(handle));
+  });
+}
+
 /** Unlike `createWritable`, this writes in place, so a crash keeps what was written. */
 export async function openWriter(path: string) {
-  const access = await needingSpace(async () => (await handleAt(path, true)).createSyncAccessHandle());
+  const access = await openAccess(path);
   if (access.getSize() > 0) access.truncate(0);
   return {
     write: (bytes: Uint8Array) =>
