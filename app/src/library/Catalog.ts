@@ -42,7 +42,7 @@ export class Catalog {
 
   static async open(database: Database): Promise<Catalog> {
     const catalog = new Catalog(database);
-    for (const row of await database.projects.find()) {
+    for (const row of await database.projects.find({ sort: [{ sortIndex: 'asc' }] })) {
       catalog.rows.set(row.id, row);
       catalog.staleTotals.add(row.id);
     }

@@ -73,8 +73,9 @@ async function restartAndCheck(root, model, ids) {
 /**
  * Runs the script once for each kind of fault at each of its file and database calls, and checks the
  * library after a restart. At every other call, a first restart is stopped too. Gives the number of cases.
+ * With `every`, it runs only one case in that many.
  */
-export async function runFaults(script, kinds = FAULT_KINDS) {
+export async function runFaults(script, { every = 1 } = {}) {
   const folder = fs.mkdtempSync(
     path.join(fs.existsSync('/dev/shm') ? '/dev/shm' : os.tmpdir(), 'photo-organizer-'),
   );
@@ -88,7 +89,11 @@ export async function runFaults(script, kinds = FAULT_KINDS) {
     try {
       const calls = await live(root, model, ids, script, fault);
       if (fault?.at % 2)
-        await startAndStop(root, ids, (fault.at * 29 + kinds.indexOf(fault.kind) * 17) % CALLS_IN_A_START);
+        await startAndStop(
+          root,
+          ids,
+          (fault.at * 29 + FAULT_KINDS.indexOf(fault.kind) * 17) % CALLS_IN_A_START,
+        );
       await restartAndCheck(root, model, ids);
       return calls;
     } catch (cause) {
@@ -99,8 +104,11 @@ export async function runFaults(script, kinds = FAULT_KINDS) {
   try {
     await live(opened, opening, counter(0), OPENING);
     const calls = await runCase();
-    for (let at = 0; at < calls; at++) for (const kind of kinds) await runCase({ kind, at });
-    return calls * kinds.length;
+    const faults = Array.from({ length: calls }, (_, at) => FAULT_KINDS.map((kind) => ({ kind, at })))
+      .flat()
+      .filter((_, index) => index % every === 0);
+    for (const fault of faults) await runCase(fault);
+    return faults.length;
   } finally {
     fs.rmSync(folder, { recursive: true });
   }

@@ -2,7 +2,7 @@ import { DiskFullError } from '../../domain/errors';
 import type { Selection } from '../../domain/media';
 import type { ItemRow, Step } from '../database/schemas';
 import type { Parts } from '../openParts';
-import { homePath } from '../paths';
+import { homePath, parseStaged, PENDING } from '../paths';
 import { batches, forAll } from '../tasks';
 
 /** Every path at which the item may have a file. */
@@ -13,6 +13,14 @@ export function pathsOf(row: ItemRow): string[] {
 
 const removeFiles = ({ files }: Parts, rows: ItemRow[]) =>
   forAll(rows.flatMap(pathsOf), (path) => files.remove(path));
+
+/** A save that failed at its last step left its file pending, from where the next start would bring it back. */
+async function removeStranded({ files, arriving }: Parts, rows: ItemRow[]) {
+  const stranded = (await files.list(PENDING))
+    .flatMap(({ name }) => parseStaged(PENDING, name) ?? [])
+    .filter(({ id, filePath }) => !arriving.has(filePath) && rows.some((row) => row.id === id));
+  await forAll(stranded, ({ filePath }) => files.remove(filePath));
+}
 
 export function stepsToRemove({ projectId, ids }: Selection): Step[] {
   return batches(ids).map((batch) => ({ kind: 'remove', projectId, ids: batch }));
@@ -38,6 +46,7 @@ export async function eraseRemovedItems(parts: Parts): Promise<void> {
   const rows = await items.removed();
   if (rows.length === 0) return;
   await removeFiles(parts, rows);
+  await removeStranded(parts, rows);
   await items.purge();
   await connection.eraseLog();
 }

@@ -1,0 +1,310 @@
+import { filesUnder } from '../../test/standIns/nodeFiles';
+import { storagePorts } from '../../test/standIns/storagePorts';
+import { contents, current } from '../../test/support/contents';
+import { addPhoto, addProject, addVideo, clip, jpeg } from '../../test/support/seed';
+import { selectionOf, startLibrary } from '../../test/support/startLibrary';
+import { tempFolder } from '../../test/support/tempFolder';
+import { UnreadableMediaError } from '../domain/errors';
+import { DEFAULT_SETTINGS } from '../domain/settings';
+
+const idsOf = (items) => items.map(({ id }) => id);
+const counts = (app) => current(app.library.projects.all$).map(({ itemCount }) => itemCount);
+
+/** Quicker than `addProject` for many, as it makes no thumbnails. */
+async function addBurst({ library, ports }, projectId, count, capturedAt = '2025-03-10T09:00:00.000Z') {
+  const bytes = await jpeg();
+  const shots = Array.from({ length: count }, () =>
+    library.intake.stage({ projectId, format: 'jpg', capturedAt, origin: 'capture' }),
+  );
+  for (const staged of shots.toReversed()) {
+    await ports.files.write(staged.filePath, bytes);
+    await library.intake.add(staged, { width: 60, height: 80 });
+  }
+  return idsOf(shots).reverse();
+}
+
+/** Ports that list each database and file call in `calls`. */
+function watchedPorts() {
+  const ports = storagePorts(tempFolder());
+  const watched = { ...ports, calls: [] };
+  const watch = (port) =>
+    new Proxy(port, {
+      get: (_, name) =>
+        port[name] &&
+        ((...parameters) => {
+          watched.calls.push([name, ...parameters]);
+          return port[name](...parameters);
+        }),
+    });
+  const open = async () => watch((watched.connection = await ports.sql.open()));
+  return Object.assign(watched, { files: watch(ports.files), sql: { ...ports.sql, open } });
+}
+
+describe('projects', () => {
+  test('names are checked here too, also when two saves race', async () => {
+    const app = await startLibrary();
+    const results = await Promise.allSettled([addProject(app, '  Café '), addProject(app, 'CAFE\u0301')]);
+    expect(results[0].value.name).toBe('Café');
+    expect(results[1].reason.message).toBe('You already have a project with this name.');
+    await expect(addProject(app, ' ')).rejects.toThrow('Enter a name.');
+
+    const other = await addProject(app, 'Other');
+    await expect(app.library.projects.update(other.id, { name: 'café' })).rejects.toThrow('already have');
+    await app.library.projects.update(other.id, { name: 'OTHER' });
+    await app.library.projects.merge({ ...other, id: 'from-a-backup' });
+    expect((await contents(app.library)).map(({ name }) => name)).toEqual(['Café', 'OTHER', 'Other (2)']);
+  });
+
+  test('an id cannot lead out of its folder', async () => {
+    const app = await startLibrary();
+    const project = await addProject(app, 'A');
+    await expect(app.library.projects.merge({ ...project, id: '..' })).rejects.toThrow('did not make');
+    const copy = { projectId: project.id, format: 'jpg', capturedAt: project.createdAt, origin: 'copy' };
+    expect(() => app.library.intake.stage({ ...copy, id: '../x' })).toThrow('did not make');
+  });
+
+  test('counts and covers follow each change, and the other summaries stay the same objects', async () => {
+    const app = await startLibrary();
+    const a = await addProject(app, 'A', { photos: 2 });
+    await addProject(app, 'B', { photos: 1 });
+    const [before, untouched] = current(app.library.projects.all$);
+    expect(before).toMatchObject({ itemCount: 2, cover: a.items[1] });
+
+    await app.library.items.remove({ projectId: a.id, ids: [a.items[1].id] });
+    expect(current(app.library.projects.all$)[0]).toMatchObject({ itemCount: 1, cover: a.items[0] });
+    await app.library.items.remove(selectionOf(a));
+    expect(current(app.library.projects.all$)[0]).toMatchObject({ itemCount: 0, cover: null });
+    expect(current(app.library.projects.all$)[1]).toBe(untouched);
+  });
+});
+
+describe('items', () => {
+  test('a burst within one millisecond keeps its order in ids, pages and offsets', async () => {
+    const app = await startLibrary();
+    const { id } = await addProject(app, 'A');
+    const newestFirst = await addBurst(app, id, 12);
+    const [month] = await app.library.items.months(id);
+    const page = await app.library.items.page(id, month, 4, 3);
+
+    expect(await app.library.items.ids(id)).toEqual(newestFirst);
+    expect(idsOf(page)).toEqual(newestFirst.slice(4, 7));
+    expect(await Promise.all(page.map(app.library.items.offsetInMonth))).toEqual([4, 5, 6]);
+  });
+
+  test('a corrected date and an amount change the months and their totals', async () => {
+    const app = await startLibrary();
+    const amounts = [
+      { minor: 1250, currency: 'USD' },
+      { minor: -1250, currency: 'USD' },
+      { minor: 7, currency: 'EUR' },
+    ];
+    const capturedAt = new Date(2025, 3, 10).toISOString();
+    const { id, items } = await addProject(app, 'Receipts', {
+      photos: amounts.map((amount) => ({ amount, capturedAt })),
+    });
+    const [april] = await app.library.items.months(id);
+    const tied = await app.library.items.page(id, april, 0, 3);
+    expect(await Promise.all(tied.map(app.library.items.offsetInMonth))).toEqual([0, 1, 2]);
+
+    await app.library.items.annotate(items[2].id, { filedAt: '2025-03-15T10:00:00+02:00' });
+    expect(await app.library.items.get(items[2].id)).toEqual({
+      ...items[2],
+      filedAt: '2025-03-15T08:00:00.000Z',
+    });
+    expect(await app.library.items.months(id)).toMatchObject([
+      { start: april.start, count: 2, totals: [{ minor: 0, currency: 'USD' }] },
+      { end: april.start, count: 1, totals: [amounts[2]] },
+    ]);
+    await expect(app.library.items.annotate(items[0].id, { filedAt: 'soon' })).rejects.toThrow('not a date');
+  });
+
+  test('search ignores case and accents, and takes % and _ as they are', async () => {
+    const app = await startLibrary();
+    const notes = ['Café 50% off', 'CAFE_2', "it's 500 off"];
+    await addProject(app, 'A', {
+      photos: notes.map((note, at) => ({ note, capturedAt: `202${5 - at}-01-01T00:00:00Z` })),
+    });
+    const found = async (text, limit = 9) =>
+      (await app.library.items.search(text, limit)).map(({ note }) => note);
+
+    expect(await found('cafÉ')).toEqual(notes.slice(0, 2));
+    expect(await found('off', 1)).toEqual([notes[0]]);
+    expect(await found('50%')).toEqual([notes[0]]);
+    expect(await found('e_')).toEqual([notes[1]]);
+    expect(await found("'")).toEqual([notes[2]]);
+    expect(await found(' ')).toEqual([]);
+  });
+
+  test.each([
+    [
+      { width: 3840, height: 2160, rotation: 90 },
+      { width: 2160, height: 3840, resolution: '4k' },
+    ],
+    [
+      { width: 1920, height: 1080, fragmented: true },
+      { width: 1920, height: 1080, resolution: '1080p' },
+    ],
+    [{ width: 1280, height: 720 }, { resolution: 'std' }],
+  ])('a video row records what the file is: %j', async (made, row) => {
+    const app = await startLibrary();
+    const { id } = await addProject(app, 'A');
+    const video = await addVideo(app, id, { bytes: await clip({ seconds: 3, ...made }) });
+    expect(video).toMatchObject({ ...row, kind: 'video', durationSec: expect.closeTo(3, 1) });
+    await expect(addVideo(app, id, { bytes: await jpeg() })).rejects.toThrow(UnreadableMediaError);
+  });
+
+  test('an edit leaves the original alone, and leaves nothing behind when it is changed or undone', async () => {
+    const app = await startLibrary();
+    const {
+      items: [photo],
+    } = await addProject(app, 'A', { photos: 1 });
+    const [original, bytesUsed] = [app.read(photo.filePath), current(app.library.bytesUsed$)];
+
+    const first = await app.turn(photo, 1);
+    const second = await app.turn(photo, 2);
+    expect(first.edited).toMatchObject({ width: 80, height: 60 });
+    expect(second.thumbPath).not.toBe(first.thumbPath);
+    expect(app.files().filter((file) => !file.startsWith('media'))).toEqual([
+      second.edited.filePath,
+      second.thumbPath,
+    ]);
+
+    await app.library.items.saveEdit(photo.id, null);
+    expect(app.files()).toHaveLength(3);
+    expect(current(app.library.bytesUsed$)).toBe(bytesUsed);
+    expect(app.read(photo.filePath)).toEqual(original);
+  });
+
+  test('a long move reports progress, and one that is cancelled stays where it stopped', async () => {
+    const app = await startLibrary();
+    const [a, b] = [await addProject(app, 'A'), await addProject(app, 'B')];
+    const ids = await addBurst(app, a.id, 120);
+    const control = new AbortController();
+    const progress = jest.fn((done) => done > 0 && control.abort(new Error('Cancelled')));
+
+    await expect(
+      app.library.items.move({ projectId: a.id, ids }, b.id, { signal: control.signal, progress }),
+    ).rejects.toThrow('Cancelled');
+    expect(progress.mock.calls).toEqual([
+      [0, 120],
+      [100, 120],
+    ]);
+    await app.restart();
+    expect(counts(app)).toEqual([20, 100]);
+  });
+});
+
+describe('deleting', () => {
+  const traces = ({ ports, read }, ...words) =>
+    filesUnder(ports.root).filter((file) =>
+      words.some((word) => file.includes(word) || read(file).includes(word)),
+    );
+
+  test('leaves no trace in any file, the database and its log included, and frees the space', async () => {
+    const app = await startLibrary();
+    await addProject(app, 'Stays', { photos: 1 });
+    const [files, bytesUsed] = [app.files(), current(app.library.bytesUsed$)];
+    const project = await addProject(app, 'Surprise party', { photos: [{ note: 'hidden key' }, {}] });
+    const [photo] = project.items;
+    await app.turn(photo);
+    await app.library.projects.markUsed(project.id);
+    await app.library.withScratch((folder) =>
+      app.ports.files.write(`${folder}/shared.jpg`, app.read(photo.filePath)),
+    );
+    expect(traces(app, 'hidden key')).not.toEqual([]);
+
+    await app.library.items.remove({ projectId: project.id, ids: [photo.id] });
+    expect(traces(app, 'hidden key', 'HIDDEN KEY', photo.id)).toEqual([]);
+    await app.library.projects.remove(project.id);
+    expect(traces(app, 'Surprise party', project.id, project.items[1].id)).toEqual([]);
+    expect([app.files(), current(app.library.bytesUsed$)]).toEqual([files, bytesUsed]);
+  });
+
+  test('everything keeps only the entitlement', async () => {
+    const app = await startLibrary();
+    await addProject(app, 'A', { photos: 2 });
+    await Promise.all([
+      app.library.settings.update({ sortOrder: 'name' }),
+      app.library.settings.update({ cameraGrid: true }),
+    ]);
+    expect(current(app.library.settings.value$)).toEqual({
+      ...DEFAULT_SETTINGS,
+      sortOrder: 'name',
+      cameraGrid: true,
+    });
+    await app.library.entitlement.update({ plan: 'premium' });
+
+    await app.library.deleteAll();
+    expect(await app.restart()).toEqual([]);
+    expect([counts(app), app.files(), current(app.library.bytesUsed$)]).toEqual([[], [], 0]);
+    expect(current(app.library.settings.value$)).toEqual(DEFAULT_SETTINGS);
+    expect(current(app.library.entitlement.value$).plan).toBe('premium');
+  });
+});
+
+describe('cost', () => {
+  test('no query scans the items or sorts them', async () => {
+    const app = await startLibrary(watchedPorts());
+    const { items, intake, projects } = app.library;
+    const a = await addProject(app, 'A', { photos: 3 });
+    const b = await addProject(app, 'B');
+    const photo = await addPhoto(app, a.id, { origin: 'capture', note: 'wall' });
+    const [month] = await items.months(a.id);
+    await Promise.all([
+      items.page(a.id, month, 0, 9),
+      items.ids(a.id),
+      items.ids(a.id, month),
+      items.offsetInMonth(photo),
+      items.search('wall', 9),
+      items.countAddedSince(photo.addedAt),
+      items.annotate(photo.id, { note: 'roof' }),
+      intake.findBySize(a.id)(photo.sizeBytes),
+      intake.known([photo.id]),
+      app.turn(photo),
+    ]);
+    await app.check();
+    await items.move(selectionOf(a), b.id);
+    await projects.remove(b.id);
+    await app.library.deleteAll();
+
+    const steps = new Set();
+    for (const [call, statement, parameters] of app.ports.calls) {
+      if (call !== 'all' || !/items_v0|_totals/.test(statement)) continue;
+      const plan = await app.ports.connection.all(`EXPLAIN QUERY PLAN ${statement}`, parameters);
+      // The deleted rows are found by one term of an index, and there are none but in mid-delete.
+      const asksForDeleted = parameters[0] === 1 || statement.startsWith('DELETE');
+      for (const { detail } of plan) if (!asksForDeleted || detail.startsWith('SCAN')) steps.add(detail);
+    }
+    const reading = [...steps].filter(
+      (step) => /^SCAN|B-TREE|\(<expr>=\?\)/.test(step) && !/json_each|subquery/.test(step),
+    );
+    // These two indexes hold only the rows with a note, and with unfinished work.
+    expect(reading.sort()).toEqual([
+      'SCAN items_v0 USING INDEX noted',
+      'SCAN items_v0 USING INDEX unsettled',
+    ]);
+  });
+
+  test('starting makes the same calls for 40 items as for 1, and a capture makes six', async () => {
+    const app = await startLibrary(watchedPorts());
+    async function callsOf(task) {
+      app.ports.calls = [];
+      await task();
+      return app.ports.calls.map(([name]) => name);
+    }
+    const { id } = await addProject(app, 'A', { photos: 1 });
+    const forOne = await callsOf(app.restart);
+    await addBurst(app, id, 39);
+    expect(await callsOf(app.restart)).toEqual(forOne);
+    // The write is the camera's.
+    expect(await callsOf(() => addBurst(app, id, 1))).toEqual([
+      'write',
+      'size',
+      'size',
+      'all',
+      'all',
+      'move',
+      'all',
+    ]);
+  });
+});
