@@ -40,8 +40,10 @@ const appPort = await freePort('APP_PORT', 8081);
 const server = await startAccounts(appPort).catch(exitWith);
 console.log(`App:          http://localhost:${appPort}\n`);
 
-const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
-const expo = spawn(process.execPath, [expoCli, 'start', '--localhost', '--port', String(appPort)], {
+const require = createRequire(import.meta.url);
+// Expo calls Promise.withResolvers, which Node 20 lacks, whenever a bundle is asked for a second time.
+const expoCli = ['--require', require.resolve('@ungap/with-resolvers'), require.resolve('expo/bin/cli')];
+const expo = spawn(process.execPath, [...expoCli, 'start', '--localhost', '--port', String(appPort)], {
   cwd: new URL('..', import.meta.url),
   stdio: 'inherit',
   env: {
