@@ -21,12 +21,13 @@ const ANDROID_PERMISSIONS = [
   'VIBRATE',
 ];
 
-function libraryManifests() {
+async function libraryManifests() {
   const linked = (command) =>
-    JSON.parse(run(APP, 'expo-modules-autolinking', command, '-p', 'android', '--json'));
+    run(APP, 'expo-modules-autolinking', command, '-p', 'android', '--json').then(JSON.parse);
+  const [{ modules }, { dependencies }] = await Promise.all(['resolve', 'react-native-config'].map(linked));
   return [
-    ...linked('resolve').modules.flatMap(({ projects }) => projects ?? []),
-    ...Object.values(linked('react-native-config').dependencies).map(({ platforms }) => platforms.android),
+    ...modules.flatMap(({ projects }) => projects ?? []),
+    ...Object.values(dependencies).map(({ platforms }) => platforms.android),
   ]
     .flatMap(({ sourceDir }) =>
       ['', 'New'].map((variant) => `${sourceDir}/src/main/AndroidManifest${variant}.xml`),
@@ -49,16 +50,17 @@ describe('the native projects from expo prebuild', () => {
   const android = (file) => readXml(path.join(project, 'android/app/src/main', file));
   const ios = (file) => fs.readFileSync(path.join(project, 'ios/PhotoOrganizer', file), 'utf8');
 
-  before(() => {
+  before(async () => {
     for (const name of ['package.json', 'app.json', 'assets', 'plugins']) {
       fs.cpSync(path.join(APP, name), path.join(project, name), { recursive: true });
     }
-    run(project, 'expo', 'prebuild', '--no-install');
+    await run(project, 'expo', 'prebuild', '--no-install');
   });
 
   test('Android, with its libraries, asks for no storage, photo library or location', async () => {
     const own = permissionsIn(await android('AndroidManifest.xml'));
-    const libraries = (await Promise.all(libraryManifests().map(readXml))).flatMap(permissionsIn);
+    const manifests = await libraryManifests();
+    const libraries = (await Promise.all(manifests.map(readXml))).flatMap(permissionsIn);
     assert.ok(
       libraries.some(({ name }) => name === 'READ_MEDIA_IMAGES'),
       'the libraries were read',
