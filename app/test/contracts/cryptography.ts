@@ -1,8 +1,5 @@
 import { bytesOf, describeOn, EVERYTHING, textOf } from './subjects';
 import { chacha20poly1305 } from '@noble/ciphers/chacha.js';
-import { hkdf } from '@noble/hashes/hkdf.js';
-import { hmac } from '@noble/hashes/hmac.js';
-import { sha256 } from '@noble/hashes/sha2.js';
 
 const hex = (bytes) => Buffer.from(bytes).toString('hex');
 
@@ -13,17 +10,18 @@ const KEY = view('k'.repeat(32));
 
 // Both sides run on OpenSSL, so the answers come from elsewhere.
 describeOn(EVERYTHING, 'Cryptography', (device) => {
-  test('hashes and derived keys agree with another implementation', async () => {
-    const { cryptography } = device;
-    const hash = cryptography.createSha256();
+  test('hashes give the answers of FIPS 180 and RFC 4231', async () => {
+    const hash = device.cryptography.createSha256();
     for (const part of ['a', '', 'bc']) await hash.update(view(part));
-    expect(await hash.digest()).toBe(hex(sha256(bytesOf('abc'))));
-    expect(hex(await cryptography.hmacSha256(KEY, view('abc')))).toBe(hex(hmac(sha256, KEY, bytesOf('abc'))));
-    for (const salt of [view(''), view('salt')]) {
-      expect(hex(await cryptography.hkdfSha256(KEY, salt, 'header'))).toBe(
-        hex(hkdf(sha256, KEY, salt, bytesOf('header'), 32)),
-      );
-    }
+    expect(await hash.digest()).toBe('ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad');
+    const tag = await device.cryptography.hmacSha256(view('Jefe'), view('what do ya want for nothing?'));
+    expect(hex(tag)).toBe('5bdcc146bf60754e6a042426089575c75a003f089d2739839dec58b964ec3843');
+  });
+
+  test.each(['', 'salt'])('HKDF with the salt "%s" is as RFC 5869 defines it', async (salt) => {
+    const { hkdfSha256, hmacSha256 } = device.cryptography;
+    const defined = await hmacSha256(await hmacSha256(view(salt), KEY), view('header\x01'));
+    expect(hex(await hkdfSha256(KEY, view(salt), 'header'))).toBe(hex(defined));
   });
 
   test("scrypt gives RFC 7914's answer, and may use more than 32 MB", async () => {

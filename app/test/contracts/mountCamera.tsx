@@ -2,7 +2,7 @@ import { act, cleanup, render, waitFor } from '@testing-library/react-native';
 
 const PLAIN = { facing: 'back', mode: 'photo', hdr: false, uhd: false, audio: false };
 
-export const CAPTURED_AT = new Date(2025, 2, 10, 14, 3, 22);
+const CAPTURED_AT = new Date(2025, 2, 10, 14, 3, 22);
 
 export const soon = (check) => waitFor(check, { interval: 2 });
 
