@@ -13,8 +13,8 @@ export function isStray(request: Request, site: string): boolean {
   if (origin !== site) return true;
   if (!pathname.startsWith('/api/')) return request.method() !== 'GET';
 
-  const { authorization, cookie } = request.headers();
-  if (pathname.startsWith('/api/ads') && (authorization || cookie)) return true;
+  const { authorization, cookie, referer } = request.headers();
+  if (cookie || referer || (authorization && pathname.startsWith('/api/ads'))) return true;
   const fields = Object.keys(request.postDataJSON() ?? {});
   return !API_PATHS.test(pathname + search) || fields.some((name) => !API_FIELDS.includes(name));
 }

@@ -23,12 +23,7 @@ function whyUnavailable(address: string): string | null {
 async function exchange(url: string, request: RequestInit) {
   const signal = AbortSignal.timeout(TIMEOUT_MS);
   try {
-    const response = await fetch(url, {
-      ...request,
-      credentials: 'omit',
-      referrerPolicy: 'no-referrer',
-      signal,
-    });
+    const response = await fetch(url, { ...request, credentials: 'omit', signal });
     return { ok: response.ok, text: await response.text() };
   } catch (cause) {
     const message = signal.aborted
