@@ -1,11 +1,13 @@
 import type { MediaFormat } from '../domain/media';
-import type { ByteSource } from '../ports/bytes';
 import { tagAt, viewOf } from './binary';
+import type { Content } from './content';
+import { readJpegFrame } from './readJpegFrame';
 
 const WINDOW = 256 * 1024;
+const JPEG_END = '\xff\xd9';
 
 /** Looks from the end, where the marker is unless a camera has added data of its own. */
-async function holds(source: ByteSource, marker: string, from: number): Promise<boolean> {
+async function holds(source: Content, marker: string, from: number): Promise<boolean> {
   const first = marker.charCodeAt(0);
   for (let end = source.size; end > from; end -= WINDOW) {
     const bytes = await source.read(Math.max(from, end - WINDOW), WINDOW + marker.length);
@@ -16,18 +18,13 @@ async function holds(source: ByteSource, marker: string, from: number): Promise<
   return false;
 }
 
-async function jpegIsCutOff(source: ByteSource): Promise<boolean> {
-  // The segments before the picture may hold a thumbnail, with an end marker of its own.
-  let at = 2;
-  for (;;) {
-    const head = await source.read(at, 4);
-    if (head.length < 4) return true;
-    if (!/^\xff[\xe0-\xef]/.test(tagAt(head, 0, 2))) return !(await holds(source, '\xff\xd9', at));
-    at += 2 + viewOf(head).getUint16(2);
-  }
+async function jpegIsCutOff(source: Content): Promise<boolean> {
+  if (tagAt(await source.read(source.size - 2, 2), 0) === JPEG_END) return false;
+  // A thumbnail among the tags has an end marker of its own.
+  return !(await holds(source, JPEG_END, (await readJpegFrame(source))?.at ?? 0));
 }
 
-async function boxesAreCutOff(source: ByteSource): Promise<boolean> {
+async function boxesAreCutOff(source: Content): Promise<boolean> {
   for (let at = 0; at + 16 <= source.size;) {
     const head = await source.read(at, 16);
     const view = viewOf(head);
@@ -41,7 +38,7 @@ async function boxesAreCutOff(source: ByteSource): Promise<boolean> {
   return false;
 }
 
-async function webmIsCutOff(source: ByteSource): Promise<boolean> {
+async function webmIsCutOff(source: Content): Promise<boolean> {
   const head = await source.read(0, 256);
   const sizeAt = tagAt(head, 0, head.length).indexOf('\x18\x53\x80\x67') + 4;
   // The leading zeros of the segment's size say how many more bytes it has.
@@ -53,7 +50,7 @@ async function webmIsCutOff(source: ByteSource): Promise<boolean> {
   return size < 2 ** (7 * width) - 1 && sizeAt + width + size > source.size;
 }
 
-const CHECKS: Record<MediaFormat, (source: ByteSource) => Promise<boolean>> = {
+const CHECKS: Record<MediaFormat, (source: Content) => Promise<boolean>> = {
   jpg: jpegIsCutOff,
   png: async (source) => !(await holds(source, 'IEND\xae\x42\x60\x82', 0)),
   webp: async (source) => 8 + viewOf(await source.read(4, 4)).getUint32(0, true) > source.size,
@@ -64,6 +61,6 @@ const CHECKS: Record<MediaFormat, (source: ByteSource) => Promise<boolean>> = {
 };
 
 /** Whether a file ends before its own structure does. Many decoders show such a file without complaint. */
-export function isCutOff(source: ByteSource, format: MediaFormat): Promise<boolean> {
+export function isCutOff(source: Content, format: MediaFormat): Promise<boolean> {
   return CHECKS[format](source);
 }

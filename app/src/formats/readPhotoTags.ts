@@ -1,9 +1,9 @@
 import { load, type ExpandedTags } from 'exifreader';
-import type { ByteSource } from '../ports/bytes';
+import type { Content } from './content';
 import { parseShotDate } from './parseShotDate';
 
 /** Holds the tags of nearly every photo. */
-const HEAD_SIZE = 256 * 1024;
+export const HEAD_SIZE = 256 * 1024;
 
 /** Each date with its fraction of a second and its offset, the most telling first. */
 const DATE_TAGS = [
@@ -12,7 +12,7 @@ const DATE_TAGS = [
   ['DateTime', 'SubSecTime', 'OffsetTime'],
 ] as const;
 
-async function tagsIn(source: ByteSource, length: number): Promise<ExpandedTags> {
+async function tagsIn(source: Content, length: number): Promise<ExpandedTags> {
   const bytes = await source.read(0, length);
   try {
     return load(bytes, {
@@ -39,7 +39,7 @@ function shotDateOf({ exif }: ExpandedTags): string | null {
 }
 
 /** When a photo says it was shot, and how many pixels it says it has (0 if it does not say). */
-export async function readPhotoTags(source: ByteSource): Promise<{ shotAt: string | null; pixels: number }> {
+export async function readPhotoTags(source: Content): Promise<{ shotAt: string | null; pixels: number }> {
   let tags = await tagsIn(source, HEAD_SIZE);
   // WebP, PNG and some HEIC files keep theirs after the picture.
   if (!shotDateOf(tags) && !tags.metadataRange?.complete) tags = await tagsIn(source, source.size);

@@ -1,6 +1,6 @@
 import type { MediaFormat } from '../domain/media';
-import type { ByteSource } from '../ports/bytes';
 import { tagAt, viewOf } from './binary';
+import type { Content } from './content';
 
 const HEAD_SIZE = 256;
 
@@ -15,7 +15,7 @@ function formatOfBrands(head: Uint8Array): MediaFormat | null {
 }
 
 /** What a file is by its first bytes, whatever its name says. Null for a kind that the library does not hold. */
-export async function sniffFormat(source: ByteSource): Promise<MediaFormat | null> {
+export async function sniffFormat(source: Content): Promise<MediaFormat | null> {
   const head = await source.read(0, HEAD_SIZE);
   if (tagAt(head, 0, 3) === '\xff\xd8\xff') return 'jpg';
   if (tagAt(head, 0, 8) === '\x89PNG\r\n\x1a\n') return 'png';

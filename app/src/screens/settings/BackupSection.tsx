@@ -2,7 +2,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
-import { startWith, switchMap } from 'rxjs';
+import { auditTime, startWith, switchMap } from 'rxjs';
 import { countOf, formatDateTime } from '../../domain/wording';
 import { useStores } from '../../stores/useStores';
 import { Row } from '../../ui/Row';
@@ -13,6 +13,9 @@ import { PassphraseSheet } from './PassphraseSheet';
 const WHY =
   'Your photos are kept out of cloud backups, so a backup made here is what survives a lost phone. Keep the file somewhere else.';
 
+/** A restore changes the count with every item. */
+const RECOUNT_MS = 500;
+
 /** Null until it is known. */
 function useCountAddedSince(time: string | null): number | null {
   const { library, notices } = useStores();
@@ -20,6 +23,7 @@ function useCountAddedSince(time: string | null): number | null {
   useEffect(() => {
     const counting = library.items.changed$
       .pipe(
+        auditTime(RECOUNT_MS),
         startWith(undefined),
         switchMap(() => library.items.countAddedSince(time)),
       )

@@ -4,7 +4,7 @@ import { MEGABYTE } from '../../domain/wording';
 import { isCutOff } from '../../formats/isCutOff';
 import { parseShotDate } from '../../formats/parseShotDate';
 import { probeVideo } from '../../formats/probeVideo';
-import { readPhotoTags } from '../../formats/readPhotoTags';
+import { HEAD_SIZE, readPhotoTags } from '../../formats/readPhotoTags';
 import { sniffFormat } from '../../formats/sniffFormat';
 import type { ByteSource } from '../../ports/bytes';
 import type { PickedFile } from '../../ports/Pickers';
@@ -24,9 +24,20 @@ export interface Examined {
   capturedAt: string;
 }
 
+/** Most of what follows looks at the start of the file, a few bytes at a time. */
+async function withHeadInMemory(source: ByteSource): Promise<ByteSource> {
+  const head = await source.read(0, HEAD_SIZE);
+  return {
+    ...source,
+    read: async (offset, length) =>
+      offset + length <= HEAD_SIZE ? head.subarray(offset, offset + length) : source.read(offset, length),
+  };
+}
+
 /** What a file is and when it was shot, without decoding it. Throws the reason if it cannot come in. */
-export async function examine(file: PickedFile, source: ByteSource, now: Date): Promise<Examined> {
-  if (source.size === 0) throw new UserError('The file is empty.');
+export async function examine(file: PickedFile, opened: ByteSource, now: Date): Promise<Examined> {
+  if (opened.size === 0) throw new UserError('The file is empty.');
+  const source = await withHeadInMemory(opened);
   const format = await sniffFormat(source);
   if (!format) throw new UserError('It is not a JPEG, PNG, WebP, HEIC, MP4, MOV or WebM file.');
   const { kind } = MEDIA_FORMATS[format];

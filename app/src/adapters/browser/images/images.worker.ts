@@ -5,12 +5,21 @@ import type { Images } from '../../../ports/Images';
 import { readFile, writeFile } from '../files/opfs';
 import { expose } from '../workers/connect';
 import { blankCanvas, cssFont, encodeJpeg, writeThumbnail } from './canvas';
+import { decodeReduced } from './decodeReduced';
+
+function unreadable(cause: unknown): never {
+  throw new UnreadableMediaError({ cause });
+}
 
 /** The browser applies the file's orientation tag. */
 async function decode(path: string): Promise<ImageBitmap> {
-  return createImageBitmap(await readFile(path)).catch((cause: unknown) => {
-    throw new UnreadableMediaError({ cause });
-  });
+  return createImageBitmap(await readFile(path)).catch(unreadable);
+}
+
+const whole = (picture: ImageBitmap) => ({ picture, size: { width: picture.width, height: picture.height } });
+
+async function decodeForThumbnail(path: string) {
+  return (await decodeReduced(await readFile(path)).catch(unreadable)) ?? whole(await decode(path));
 }
 
 async function paintLayer(context: OffscreenCanvasRenderingContext2D, layer: Layer) {
@@ -42,8 +51,7 @@ async function paintLayer(context: OffscreenCanvasRenderingContext2D, layer: Lay
 
 const api = {
   async thumbnail(source: string | ImageBitmap, target: string): Promise<Size> {
-    const picture = typeof source === 'string' ? await decode(source) : source;
-    const size = { width: picture.width, height: picture.height };
+    const { picture, size } = typeof source === 'string' ? await decodeForThumbnail(source) : whole(source);
     await writeThumbnail(picture, size, target).finally(() => picture.close());
     return size;
   },
