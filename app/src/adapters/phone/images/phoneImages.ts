@@ -46,7 +46,7 @@ async function photoThumbnail(path: string, target: string): Promise<Size> {
 }
 
 async function videoThumbnail(path: string, target: string): Promise<Size> {
-  const frame = await firstFrame(fileAt(path).uri).catch(unreadable);
+  const frame = await firstFrame(fileAt(path).uri);
   return writeThumbnail(frame, frame, target).finally(() => frame.release());
 }
 
