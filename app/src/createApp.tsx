@@ -9,7 +9,7 @@ import { Overlays } from './screens/overlays/Overlays';
 import { OpenElsewhere } from './screens/trouble/OpenElsewhere';
 import { Trouble } from './screens/trouble/Trouble';
 import { StoresContext } from './stores/useStores';
-import { useColors } from './ui/theme';
+import { SystemTheme } from './ui/theme';
 import { TopLayer } from './ui/TopLayer';
 import { useStartup } from './useStartup';
 
@@ -17,10 +17,12 @@ export function createApp(ports: Ports) {
   void SplashScreen.preventAutoHideAsync();
   return function App() {
     return (
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().page }}>
+      <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style="auto" />
-          <Started ports={ports} />
+          <SystemTheme>
+            <Started ports={ports} />
+          </SystemTheme>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     );

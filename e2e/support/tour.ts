@@ -28,7 +28,9 @@ export async function tour(app: AppPage, stop: (name: string) => Promise<void>, 
   await app.field('Amount').fill('1,234');
   await visit('details', 'Save');
   await app.field('Amount').fill('1,234.50');
-  await visit('viewer', 'Save', 'Cancel', 'Previous');
+  await app.press('Save');
+  await app.text('Feb 10, 2024').waitFor();
+  await visit('viewer', 'Cancel', 'Previous');
   await visit('crop', 'Edit', 'Square');
   await visit('markup', 'Arrow', 'Add');
   await visit('compare', 'Save', 'Compare', /^Photo, Feb 10/, 'Slider');

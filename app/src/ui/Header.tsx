@@ -12,6 +12,8 @@ export const BAR_TEXT_SCALE = 1.3;
 interface Props {
   title: string;
   subtitle?: string;
+  /** Grey text is too faint over a picture. */
+  overPicture?: boolean;
   /** Sits before the title. */
   badge?: ReactNode;
   exit?: 'Back' | 'Close' | 'Cancel';
@@ -20,7 +22,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Header({ title, subtitle, badge, exit = 'Back', onExit, children }: Props) {
+export function Header({ title, subtitle, overPicture, badge, exit = 'Back', onExit, children }: Props) {
   return (
     <View style={styles.header}>
       <IconButton label={exit} glyph={exit === 'Back' ? ChevronLeft : X} onPress={onExit} />
@@ -38,7 +40,13 @@ export function Header({ title, subtitle, badge, exit = 'Back', onExit, children
           </Text>
         </View>
         {subtitle && (
-          <Text variant="caption" tone="secondary" digits numberOfLines={1} maxScale={BAR_TEXT_SCALE}>
+          <Text
+            variant="caption"
+            tone={overPicture ? 'text' : 'secondary'}
+            digits
+            numberOfLines={1}
+            maxScale={BAR_TEXT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

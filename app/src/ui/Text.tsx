@@ -1,4 +1,4 @@
-import { Platform, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { useColors, type Tone } from './theme';
 
 const VARIANTS = {
@@ -13,10 +13,19 @@ const VARIANTS = {
 } as const;
 
 export const MAX_TEXT_SCALE = 2;
+/** Any larger, and one word would not fit across a small phone. */
+const LARGE_TITLE_SCALE = 1.4;
 
 /** Phones scale points by the user's text size. A browser scales only rem. */
 function scalable(points: number, maxScale: number) {
   return (Platform.OS === 'web' ? `min(${points / 16}rem, ${points * maxScale}px)` : points) as number;
+}
+
+/** A length that grows with the user's text size. */
+export function textLength(points: number): number {
+  return Platform.OS === 'web'
+    ? scalable(points, MAX_TEXT_SCALE)
+    : points * Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALE);
 }
 
 export function textStyle(variant: keyof typeof VARIANTS, maxScale = MAX_TEXT_SCALE): TextStyle {
@@ -38,7 +47,7 @@ export function Text({
   tone = 'text',
   centered,
   digits,
-  maxScale = MAX_TEXT_SCALE,
+  maxScale = variant === 'largeTitle' ? LARGE_TITLE_SCALE : MAX_TEXT_SCALE,
   style,
   ...props
 }: Props) {

@@ -1,7 +1,17 @@
-import { useId, useState, type ComponentProps } from 'react';
+import {
+  useEffect,
+  useId,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ComponentRef,
+} from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_TEXT_SCALE, Text, textStyle } from './Text';
 import { measure, radius, space, useColors, useIsDark } from './theme';
+
+type Input = ComponentRef<typeof TextInput>;
 
 export interface TextFieldProps extends ComponentProps<typeof TextInput> {
   label: string;
@@ -9,7 +19,14 @@ export interface TextFieldProps extends ComponentProps<typeof TextInput> {
   error?: string;
 }
 
-export function TextField({ label, hint, error, onBlur, style, ...props }: TextFieldProps) {
+export function TextField({ ref, label, hint, error, autoFocus, onBlur, style, ...props }: TextFieldProps) {
+  const input = useRef<Input>(null);
+  useImperativeHandle(ref, () => input.current as Input);
+  useEffect(() => {
+    // A moment late, so that a sheet can first note which control to give the focus back to.
+    if (autoFocus) queueMicrotask(() => input.current?.focus());
+  }, [autoFocus]);
+
   const colors = useColors();
   const isDark = useIsDark();
   const [focused, setFocused] = useState(false);
@@ -22,6 +39,7 @@ export function TextField({ label, hint, error, onBlur, style, ...props }: TextF
         {label}
       </Text>
       <TextInput
+        ref={input}
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={message ? messageId : undefined}

@@ -1,5 +1,5 @@
-import { createContext, use, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, use, useSyncExternalStore, type ReactNode } from 'react';
+import { Appearance } from 'react-native';
 
 const light = {
   page: '#FFFFFF',
@@ -42,15 +42,25 @@ export const space = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, h
 export const radius = { sm: 8, md: 12, lg: 20, pill: 999 };
 export const measure = { icon: 24, target: 48, button: 52, form: 560, list: 720 };
 
-const ForcedDark = createContext(false);
+const IsDark = createContext(false);
+
+function onSchemeChange(listener: () => void) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+/** One listener for the whole app. The browser's `useColorScheme` adds one at every render, and can miss a change. */
+export function SystemTheme({ children }: { children: ReactNode }) {
+  const isDark = useSyncExternalStore(onSchemeChange, () => Appearance.getColorScheme() === 'dark');
+  return <IsDark value={isDark}>{children}</IsDark>;
+}
 
 export function AlwaysDark({ children }: { children: ReactNode }) {
-  return <ForcedDark value>{children}</ForcedDark>;
+  return <IsDark value>{children}</IsDark>;
 }
 
 export function useIsDark(): boolean {
-  const scheme = useColorScheme();
-  return use(ForcedDark) || scheme === 'dark';
+  return use(IsDark);
 }
 
 export function useColors() {

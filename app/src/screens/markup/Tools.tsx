@@ -8,7 +8,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MARK_COLORS } from '../../domain/edit';
 import type { MarkupStore, Tool } from '../../stores/MarkupStore';
-import { ActionBar } from '../../ui/ActionBar';
+import { ACTION_BAR_HEIGHT, ActionBar } from '../../ui/ActionBar';
+import { ActionButton } from '../../ui/ActionButton';
 import { Footer } from '../../ui/Footer';
 import { Segmented } from '../../ui/Segmented';
 import { Swatches } from '../../ui/Swatches';
@@ -50,17 +51,11 @@ export const Tools = observer(function Tools({ markup }: { markup: MarkupStore }
             value={markup.color}
             onChange={(color) => markup.chooseColor(color)}
           />
-          <View style={styles.add}>
-            <ActionBar
-              actions={[
-                {
-                  label: 'Add',
-                  glyph: Plus,
-                  onPress: () => (tool === 'text' ? setTyping(true) : markup.addShape(tool)),
-                },
-              ]}
-            />
-          </View>
+          <ActionButton
+            label="Add"
+            glyph={Plus}
+            onPress={() => (tool === 'text' ? setTyping(true) : markup.addShape(tool))}
+          />
         </View>
       )}
       <Segmented label="Tool" options={TOOLS} value={tool} onChange={choose} />
@@ -70,6 +65,5 @@ export const Tools = observer(function Tools({ markup }: { markup: MarkupStore }
 });
 
 const styles = StyleSheet.create({
-  marking: { flexDirection: 'row', alignItems: 'center' },
-  add: { width: '22%' },
+  marking: { minHeight: ACTION_BAR_HEIGHT, flexDirection: 'row', alignItems: 'center' },
 });

@@ -60,6 +60,9 @@ const styles = StyleSheet.create({
     marginHorizontal: space.lg,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
+    // Sets it off from a dark screen in the light theme.
+    borderWidth: 1,
+    borderColor: 'rgba(255, 255, 255, 0.25)',
     borderRadius: radius.md,
     pointerEvents: 'none',
   },

@@ -30,7 +30,7 @@ export function CoverRow({ cover, glyph, badge, title, facts, ...props }: Props)
       <View style={styles.words}>
         <View style={styles.titleLine}>
           {badge}
-          <Text variant="heading" numberOfLines={2} style={styles.title}>
+          <Text variant="heading" numberOfLines={4} style={styles.title}>
             {title}
           </Text>
         </View>

@@ -68,7 +68,7 @@ export const ProjectsScreen = observer(function ProjectsScreen({ navigation }: S
               )}
               <IconButton label="New project" glyph={Plus} onPress={create} />
             </View>
-            <Text role="heading" variant="largeTitle" maxScale={1.4} style={styles.title}>
+            <Text role="heading" variant="largeTitle" style={styles.title}>
               Projects
             </Text>
           </View>

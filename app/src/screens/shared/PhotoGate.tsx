@@ -20,7 +20,7 @@ export function PhotoGate(props: Props) {
 
 const Loaded = observer(function Loaded({ projectId, mediaId, children }: Props) {
   const { items } = useStores().library;
-  const { current, sequence } = useItemWindow(() => listSequence(items, [mediaId]), 0);
+  const { current, sequence } = useItemWindow(() => listSequence(items, [mediaId]), { reach: 0 });
   const found = current?.kind === 'photo' && current.projectId === projectId;
   useLeaveWhen(sequence !== null && !found);
   return found && children(current);

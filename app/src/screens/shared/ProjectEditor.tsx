@@ -62,7 +62,7 @@ export const ProjectEditor = observer(function ProjectEditor({ project, onCreate
         control={control}
         name="name"
         label="Name"
-        placeholder="A job, a room, receipts…"
+        placeholder="A job or topic"
         autoFocus
         autoCapitalize="words"
         autoComplete="off"

@@ -10,7 +10,7 @@ import { useStores } from '../../stores/useStores';
 import { FormField } from '../../ui/FormField';
 import { Header } from '../../ui/Header';
 import { HeaderButton } from '../../ui/HeaderButton';
-import { Text } from '../../ui/Text';
+import { Text, textLength } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
 import { useDiscardGuard, useUnsavedScreen } from '../shared/useDiscardGuard';
 import { useKey } from '../shared/useKey';
@@ -124,6 +124,6 @@ const styles = StyleSheet.create({
   below: { maxHeight: '55%', borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   beside: { width: 360 },
   form: { gap: space.md, paddingHorizontal: space.lg },
-  pair: { flexDirection: 'row', gap: space.md },
-  half: { flex: 1 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  half: { flex: 1, minWidth: textLength(130) },
 });

@@ -39,7 +39,7 @@ export const Viewer = observer(function Viewer({ load, firstId, mode }: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [{ width }, onLayout] = useSize();
-  const items = useItemWindow(load, REACH, firstId);
+  const items = useItemWindow(load, { reach: REACH, followedId: firstId });
   const slideshow = useSlideshow(items, mode === 'playlist');
   const pager = useRef<PagerHandle>(null);
   const [player, setPlayer] = useState<VideoPlayer | null>(null);
@@ -121,6 +121,7 @@ export const Viewer = observer(function Viewer({ load, firstId, mode }: Props) {
                 <ItemActions
                   item={item}
                   visiting={mode === 'visit'}
+                  detailsOpen={showing === 'details'}
                   onDetails={() => setShowing('details')}
                 />
               )}

@@ -3,7 +3,7 @@ import Columns2 from 'lucide-react-native/icons/columns-2';
 import type { MediaItem } from '../../domain/media';
 import { formatDate, formatTime } from '../../domain/wording';
 import { Header } from '../../ui/Header';
-import { IconButton } from '../../ui/IconButton';
+import { ActionButton } from '../../ui/ActionButton';
 import { useNavigator } from '../shared/useNavigator';
 
 export function ViewerHeader({ item, plain }: { item: MediaItem; plain: boolean }) {
@@ -12,6 +12,7 @@ export function ViewerHeader({ item, plain }: { item: MediaItem; plain: boolean 
   const refiled = filedAt === capturedAt ? '' : ` · Filed under ${formatDate(filedAt)}`;
   return (
     <Header
+      overPicture
       exit="Close"
       title={formatDate(capturedAt)}
       subtitle={formatTime(capturedAt) + refiled}
@@ -19,12 +20,12 @@ export function ViewerHeader({ item, plain }: { item: MediaItem; plain: boolean 
     >
       {item.kind === 'photo' && !plain && (
         <>
-          <IconButton
+          <ActionButton
             label="Compare"
             glyph={Columns2}
             onPress={() => navigator.navigate('Compare', { projectId, mediaId: id })}
           />
-          <IconButton
+          <ActionButton
             label="Shoot again"
             glyph={Camera}
             onPress={() => navigator.navigate('Camera', { projectId, overlayId: id }, { pop: true })}

@@ -1,4 +1,4 @@
-import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
+import { action, compareStructural, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { Observable } from 'rxjs';
 import { clamp } from '../../domain/geometry';
 import type { MediaItem } from '../../domain/media';
@@ -95,7 +95,7 @@ export class ItemWindow {
     runInAction(() => {
       this.sequence = sequence;
       this.failure = null;
-      this.items.replace(loaded);
+      this.items.replace(keepingUnchanged(loaded, this.items.values()));
       this.moveTo(followedId ? index : this.index);
     });
   }
@@ -116,6 +116,15 @@ export class ItemWindow {
   private rangeAround(index: number, { count }: Sequence): [first: number, end: number] {
     return [clamp(index - this.reach, 0, count), Math.min(count, index + this.reach + 1)];
   }
+}
+
+/** An item that is as it was stays the same object, so that its view is not drawn again. */
+function keepingUnchanged(loaded: [number, MediaItem][], held: Iterable<MediaItem>): [number, MediaItem][] {
+  const heldById = new Map(Array.from(held, (item) => [item.id, item]));
+  return loaded.map(([index, item]) => {
+    const earlier = heldById.get(item.id);
+    return [index, earlier && compareStructural(earlier, item) ? earlier : item];
+  });
 }
 
 async function fetchRange(sequence: Sequence, first: number, end: number): Promise<[number, MediaItem][]> {

@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react-lite';
 import {
-  memo,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -13,12 +12,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { clamp } from '../../../domain/geometry';
 import { formatMonth } from '../../../domain/wording';
+import type { ItemWindow } from '../../../stores/browsing/ItemWindow';
 import type { PlacedMonth } from '../../../stores/browsing/Sequence';
 import { useSize } from '../../../ui/useSize';
 import { GAP, gridLayout, type TileRow } from './gridLayout';
 import { MonthHeader } from './MonthHeader';
 import { Scrubber } from './Scrubber';
-import { Tile, type TileSource } from './Tile';
+import { Tile, type TileActions } from './Tile';
 
 /** How far beyond the screen rows are made ready, in screens. */
 const AHEAD = 1.5;
@@ -30,13 +30,13 @@ export interface GridHandle {
   showMonth(month: PlacedMonth): void;
 }
 
-interface Props extends TileSource {
+interface Props extends TileActions {
+  items: ItemWindow;
   ref?: Ref<GridHandle>;
 }
 
 /** Thumbnails by month. Only the rows near the screen exist, placed by arithmetic. */
-export const Grid = observer(function Grid({ ref, ...source }: Props) {
-  const { items, selection } = source;
+export const Grid = observer(function Grid({ ref, items, selection, onOpen }: Props) {
   const [{ width, height }, onLayout] = useSize();
   const months = items.sequence?.months;
   const layout = useMemo(() => gridLayout(months ?? [], width), [months, width]);
@@ -72,6 +72,22 @@ export const Grid = observer(function Grid({ ref, ...source }: Props) {
   const reach = view.justLanded ? half : Math.ceil(half * 1.5);
   useEffect(() => items.moveTo(first + half, reach), [items, first, half, reach]);
 
+  // Keyed by item, so that a picture moves along, and does not load again, when one is added before it.
+  const tilesOf = (row: TileRow) =>
+    Array.from({ length: row.count }, (_, column) => {
+      const item = items.at(row.first + column);
+      const place = { left: column * (layout.tile + GAP), top: row.top, size: layout.tile };
+      return (
+        <Tile
+          key={item?.id ?? row.first + column}
+          item={item}
+          selection={selection}
+          onOpen={onOpen}
+          {...place}
+        />
+      );
+    });
+
   const headers = layout.blocksBetween(...span).filter(({ month }) => month !== pinned);
   return (
     <View style={styles.grid} onLayout={onLayout}>
@@ -88,11 +104,11 @@ export const Grid = observer(function Grid({ ref, ...source }: Props) {
       >
         {[...headers, ...rows]
           .sort((a, b) => a.top - b.top)
-          .map((part) =>
+          .flatMap((part) =>
             'month' in part ? (
               <MonthHeader key={part.month.start} month={part.month} top={part.top} selection={selection} />
             ) : (
-              <Tiles key={part.first} {...part} {...source} size={layout.tile} />
+              tilesOf(part)
             ),
           )}
       </ScrollView>
@@ -109,18 +125,7 @@ export const Grid = observer(function Grid({ ref, ...source }: Props) {
   );
 });
 
-const Tiles = memo(function Tiles({ top, first, count, ...tile }: TileRow & TileSource & { size: number }) {
-  return (
-    <View style={[styles.row, { top }]}>
-      {Array.from({ length: count }, (_, column) => (
-        <Tile key={column} index={first + column} {...tile} />
-      ))}
-    </View>
-  );
-});
-
 const styles = StyleSheet.create({
   grid: { flex: 1 },
   pinned: { zIndex: 1 },
-  row: { position: 'absolute', left: 0, flexDirection: 'row', gap: GAP },
 });

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { MediaItem } from '../../../domain/media';
 import { formatMoney } from '../../../domain/money';
 import { formatDuration } from '../../../domain/wording';
-import type { ItemWindow } from '../../../stores/browsing/ItemWindow';
 import type { SelectionStore } from '../../../stores/browsing/SelectionStore';
 import { BAR_TEXT_SCALE } from '../../../ui/Header';
 import { Icon, type Glyph } from '../../../ui/Icon';
@@ -16,21 +15,21 @@ import { describeItem } from '../describeItem';
 import { MediaImage } from '../MediaImage';
 import { Tick } from './Tick';
 
-export interface TileSource {
-  items: ItemWindow;
+export interface TileActions {
   selection?: SelectionStore;
   onOpen: (item: MediaItem) => void;
 }
 
-export const Tile = observer(function Tile({
-  items,
-  selection,
-  onOpen,
-  index,
-  size,
-}: TileSource & { index: number; size: number }) {
-  const item = items.at(index);
-  const frame = [styles.tile, { width: size, height: size }];
+interface Props extends TileActions {
+  /** Undefined while it loads. */
+  item: MediaItem | undefined;
+  left: number;
+  top: number;
+  size: number;
+}
+
+export const Tile = observer(function Tile({ item, left, top, size, selection, onOpen }: Props) {
+  const frame = [styles.tile, { left, top, width: size, height: size }];
   if (!item) return <View style={frame} />;
 
   const ticked = selection?.active ? selection.has(item.id) : undefined;
@@ -73,6 +72,7 @@ function Badge({ glyph, text }: { glyph?: Glyph; text?: string }) {
 
 const styles = StyleSheet.create({
   tile: {
+    position: 'absolute',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'flex-end',

@@ -5,10 +5,14 @@ import { useStores } from '../../../stores/useStores';
 import { useItemWindow } from '../useItemWindow';
 import { tilingOf } from './gridLayout';
 
+/** An import or a large move changes the items many times a second. */
+const REST_MS = 500;
+
 /** A project's items for a `Grid`, starting with one screenful. */
 export function useProjectItems(projectId: string): ItemWindow {
   const { items } = useStores().library;
   const { width, height } = useWindowDimensions();
   const { columns, pitch } = tilingOf(width);
-  return useItemWindow(() => projectSequence(items, projectId), Math.ceil(height / pitch) * columns);
+  const reach = Math.ceil(height / pitch) * columns;
+  return useItemWindow(() => projectSequence(items, projectId), { reach, restMs: REST_MS });
 }
