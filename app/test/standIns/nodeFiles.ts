@@ -1,8 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+import type { ByteSink, ByteSource } from '../../src/ports/bytes';
+import type { Files } from '../../src/ports/Files';
 
-export function fileSource(file) {
+export function fileSource(file: string): ByteSource {
   const descriptor = fs.openSync(file, 'r');
   const { size } = fs.fstatSync(descriptor);
   return {
@@ -16,11 +18,12 @@ export function fileSource(file) {
   };
 }
 
-export function fileSink(file) {
-  let descriptor = fs.openSync(file, 'w');
+export function fileSink(file: string): ByteSink {
+  const descriptor = fs.openSync(file, 'w');
+  let isOpen = true;
   const close = async () => {
-    if (descriptor !== null) fs.closeSync(descriptor);
-    descriptor = null;
+    if (isOpen) fs.closeSync(descriptor);
+    isOpen = false;
   };
   return {
     write: async (bytes) => fs.writeFileSync(descriptor, bytes),
@@ -30,17 +33,17 @@ export function fileSink(file) {
 }
 
 /** The Files port on a real folder. Set `free` to stage a filling disk. */
-export function nodeFiles(root) {
-  const at = (relative) => path.join(root, relative);
-  const withFolder = (relative) => {
+export function nodeFiles(root: string) {
+  const at = (relative: string) => path.join(root, relative);
+  const withFolder = (relative: string) => {
     fs.mkdirSync(path.dirname(at(relative)), { recursive: true });
     return at(relative);
   };
-  const size = async (relative) => {
+  const size = async (relative: string) => {
     const stats = fs.statSync(at(relative), { throwIfNoEntry: false });
     return stats?.isFile() ? stats.size : null;
   };
-  const files = {
+  const files: Files & { free: number } = {
     free: 64e9,
     open: async (relative) => fileSource(at(relative)),
     create: async (relative) => fileSink(withFolder(relative)),
@@ -66,8 +69,8 @@ export function nodeFiles(root) {
 }
 
 /** Every file under a folder, as sorted relative paths. */
-export function filesUnder(folder) {
+export function filesUnder(folder: string) {
   if (!fs.existsSync(folder)) return [];
-  const entries = [...fs.readdirSync(folder, { recursive: true })];
+  const entries = [...fs.readdirSync(folder, { recursive: true, encoding: 'utf8' })];
   return entries.filter((entry) => fs.statSync(path.join(folder, entry)).isFile()).sort();
 }
