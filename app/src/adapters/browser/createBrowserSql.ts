@@ -1,8 +1,8 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { defer, firstValueFrom, retry } from 'rxjs';
 import { readAll } from '../../formats/readAll';
 import type { Files } from '../../ports/Files';
-import type { Sql } from '../../ports/Sql';
+import type { Sql, SqlConnection } from '../../ports/Sql';
 
 const NAME = 'library.db';
 /** Where expo-sqlite's web build keeps the database and its log, under random names. */
@@ -23,20 +23,50 @@ function becomeOnlyTab(onWaiting: () => void): Promise<void> {
   });
 }
 
+function connect(): Promise<SQLiteDatabase> {
+  const opened = defer(() => openDatabaseAsync(NAME, { useNewConnection: true }));
+  // A tab that closes gives up its lock a moment before its worker gives up the files.
+  return firstValueFrom(opened.pipe(retry({ count: 50, delay: 100 })));
+}
+
+/**
+ * Takes a new connection after each failure, with the same settings. A write that the browser refuses
+ * throws straight through SQLite, which then stays in that transaction and never commits again.
+ */
+function renewing(first: SQLiteDatabase): SqlConnection {
+  let database: SQLiteDatabase | null = first;
+  const settings = new Set<string>();
+
+  async function run<T>(call: (current: SQLiteDatabase) => Promise<T>): Promise<T> {
+    try {
+      if (!database) {
+        database = await connect();
+        for (const statements of settings) await database.execAsync(statements);
+      }
+      return await call(database);
+    } catch (failure) {
+      await Promise.allSettled([database?.closeAsync()]);
+      database = null;
+      throw failure;
+    }
+  }
+
+  return {
+    async exec(statements) {
+      await run((current) => current.execAsync(statements));
+      if (/^\s*PRAGMA \w+ =/.test(statements)) settings.add(statements);
+    },
+    all: (statement, parameters = []) => run((current) => current.getAllAsync(statement, parameters)),
+    close: async () => database?.closeAsync(),
+  };
+}
+
 export function createBrowserSql(files: Files): Sql {
   let onlyTab: Promise<void> | undefined;
   return {
     async open(onWaiting) {
       await (onlyTab ??= becomeOnlyTab(onWaiting));
-      // A tab that closes gives up its lock a moment before its worker gives up the files.
-      const database = await firstValueFrom(
-        defer(() => openDatabaseAsync(NAME)).pipe(retry({ count: 50, delay: 100 })),
-      );
-      return {
-        exec: (statements) => database.execAsync(statements),
-        all: (statement, parameters = []) => database.getAllAsync(statement, parameters),
-        close: () => database.closeAsync(),
-      };
+      return renewing(await connect());
     },
 
     // The worker's files can be read but not moved, so they are copied.

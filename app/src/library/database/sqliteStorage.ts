@@ -94,12 +94,12 @@ class SqliteCollection<Doc> implements RxStorageInstance<Doc, object, object> {
       );
       if (!newestRow) return { error: errors };
 
-      // One statement, and so one transaction. SQLite needs the WHERE to parse the upsert.
-      await sql.all(
-        `INSERT INTO "${this.table}" (id, data) SELECT value ->> '$.${this.primaryKey}', value FROM json_each(?)
-         WHERE true ON CONFLICT (id) DO UPDATE SET data = excluded.data`,
-        [JSON.stringify([...bulkInsertDocs, ...bulkUpdateDocs].map(({ document }) => document))],
-      );
+      const documents = [...bulkInsertDocs, ...bulkUpdateDocs].map(({ document }) => document);
+      await this.upsert(sql, documents).catch(async (failure: unknown) => {
+        // SQLite tidies its log after a commit, so a write that fails may have been saved all the same.
+        const [saved] = await this.byIds(sql, [idOf(newestRow.document)]);
+        if (saved?._rev !== newestRow.document._rev) throw failure;
+      });
       const checkpoint = { id: idOf(newestRow.document), lwt: newestRow.document._meta.lwt };
       if (eventBulk.events.length > 0) this.changes.next({ ...eventBulk, checkpoint });
       return { error: errors };
@@ -162,6 +162,15 @@ class SqliteCollection<Doc> implements RxStorageInstance<Doc, object, object> {
   async remove() {
     await this.connection.write((sql) => sql.exec(`DROP TABLE "${this.table}"`));
     await this.close();
+  }
+
+  /** One statement, and so one transaction. SQLite needs the WHERE to parse it. */
+  private upsert(sql: SqlConnection, documents: Doc[]) {
+    return sql.all(
+      `INSERT INTO "${this.table}" (id, data) SELECT value ->> '$.${this.primaryKey}', value FROM json_each(?)
+       WHERE true ON CONFLICT (id) DO UPDATE SET data = excluded.data`,
+      [JSON.stringify(documents)],
+    );
   }
 
   private async byIds(sql: Pick<SqlConnection, 'all'>, ids: string[]) {

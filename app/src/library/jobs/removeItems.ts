@@ -3,7 +3,7 @@ import type { Selection } from '../../domain/media';
 import type { ItemRow, Step } from '../database/schemas';
 import type { Parts } from '../openParts';
 import { homePath, parseStaged, PENDING } from '../paths';
-import { batches, forAll } from '../tasks';
+import { batches, bestEffort, forAll } from '../tasks';
 
 /** Every path at which the item may have a file. */
 export function pathsOf(row: ItemRow): string[] {
@@ -34,6 +34,7 @@ export function removeItems(parts: Parts, { projectId, ids }: Selection): Promis
       if (!(failure instanceof DiskFullError)) throw failure;
       // There is no room even for the mark, so the files go first and make some.
       await removeFiles(parts, rows);
+      await bestEffort(database.connection.eraseLog());
       await database.items.remove(rows);
     });
     await eraseRemovedItems(parts);

@@ -50,7 +50,9 @@ async function restartGuarded(guard) {
     const connection = await open();
     return {
       ...connection,
-      all: async (statement, parameters) => guard(statement) ?? connection.all(statement, parameters),
+      all: async (statement, parameters) =>
+        (await guard(statement, () => connection.all(statement, parameters))) ??
+        connection.all(statement, parameters),
     };
   });
   await app.restart();
@@ -110,6 +112,16 @@ describe('captures', () => {
     expect(await app.restart()).toEqual([]);
     expect(await saved).toMatchObject({ projectId: secret.id });
     expect(await overview()).toEqual(['Kitchen: 2', 'Secret (locked): 2']);
+  });
+
+  test('a row that is saved although the database reports a failure keeps its file', async () => {
+    await restartGuarded(async (statement, run) => {
+      if (!statement.startsWith('INSERT')) return;
+      await run();
+      throw new Error('disk I/O error');
+    });
+    await addPhoto(app, kitchen.id, { origin: 'capture' });
+    expect(await app.check()).toEqual([]);
   });
 
   test('on a full disk a capture fails, says why and leaves no file, and deleting still works', async () => {
