@@ -1,5 +1,5 @@
 const src = (...folders) => `^app/src/(${folders.join('|')})/`;
-const ours = '^(api|app|server|dev|e2e|bench)/';
+const ours = '^(api|app|server|dev|e2e|bench)/(?!node_modules/)';
 
 const mayImport = (name, from, ...allowed) => ({
   name,

@@ -17,15 +17,29 @@ async function openLockedPhoto(app) {
   return authenticator;
 }
 
+async function beTurnedAway(app) {
+  await Promise.all([app.page.waitForURL(/projects/), app.projectRow('Private').click()]);
+  await expect(app.control('New project')).toBeVisible();
+}
+
 const expectNothingShown = (page) => expect.poll(() => page.locator('body').innerHTML()).not.toMatch(SECRETS);
 
 test('Locked project', async ({ app, page }) => {
   const authenticator = await openLockedPhoto(app);
   await app.press('Close', 'Back');
   await authenticator.cancel();
-  await Promise.all([page.waitForURL(/projects/), app.press('Private, 2 items, Locked')]);
-  await expect(app.control('New project')).toBeVisible();
+  await beTurnedAway(app);
   await expectNothingShown(page);
+});
+
+test('a lost passkey does not shut the owner out', async ({ app }) => {
+  const authenticator = await addAuthenticator(app.page);
+  await app.createProject('Private', { locked: true });
+  await authenticator.loseCredentials();
+  await beTurnedAway(app);
+  await beTurnedAway(app);
+  await app.projectRow('Private').click();
+  await expect(app.text('No photos yet')).toBeVisible();
 });
 
 test("a locked project's notes, amounts and overlay appear nowhere without authentication", async ({

@@ -53,7 +53,9 @@ test.each([
 
   await enterPhase(ports, 'inactive');
   expect(screen.getByLabelText(COVER)).toBeOnTheScreen();
-  await enterPhase(ports, 'background', 'active');
+  await enterPhase(ports, 'background');
+  expect(lock.shielded).toBe(true);
+  await enterPhase(ports, 'active');
   await screen.findByText('This project is locked');
   expectNothingShown();
   expect(screen.queryAllByText('Delete this photo?').length).toBe(0);
@@ -112,6 +114,38 @@ test('our own picker covers the project without locking it, unless the user stay
   await waitFor(() => expect(pictures().length).toBe(2));
   await pickNothing(30);
   expectNothingShown();
+});
+
+test('a share that goes on into another app counts as leaving', async () => {
+  let awayMs = 0;
+  const { ports } = await launchLocked('passed', { now: () => new Date(Date.now() + awayMs) });
+  const send = jest
+    .spyOn(ports.share, 'send')
+    .mockImplementation(async () => ports.lifecycle.enter('background'));
+  for (const name of [ROW, TILE, 'Share']) await press(name);
+  await waitFor(() => expect(send).toHaveReturned());
+  awayMs = 60_000;
+  await enterPhase(ports, 'active');
+  expectNothingShown();
+});
+
+test('the place, a typed note and an unsaved edit are there again after unlocking', async () => {
+  const { ports } = await launchLocked('passed');
+  async function stepAway() {
+    await enterPhase(ports, 'background', 'active');
+    expectNothingShown();
+    await press('Unlock');
+  }
+  for (const name of [ROW, TILE, 'Previous', 'Details']) await press(name);
+  await type('Note', 'Secret note, half typed');
+  await stepAway();
+  await press('Save');
+  await screen.findByText(/half typed/);
+  await screen.findByText('1 of 2');
+
+  for (const name of ['Edit', 'Arrow', 'Add']) await press(name);
+  await stepAway();
+  await screen.findByLabelText('The photo, with 1 mark');
 });
 
 test('with authentication cancelled, nothing about it can be changed or found', async () => {

@@ -16,6 +16,7 @@ export async function addAuthenticator(page: Page) {
   return {
     /** The prompt is dismissed from now on. Chromium cannot undo this. */
     cancel: () => cdp.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified: false }),
+    loseCredentials: () => cdp.send('WebAuthn.clearCredentials', { authenticatorId }),
     /** While on, it answers without having verified the user. */
     skipVerification: (isBadUV: boolean) =>
       cdp.send('WebAuthn.setResponseOverrideBits', { authenticatorId, isBadUV }),

@@ -39,8 +39,8 @@ export class Dialogs {
     dialog.settle(confirmed);
   }
 
-  cancelAll() {
-    for (const dialog of this.waiting) this.answer(dialog, false);
+  cancelQuestions() {
+    for (const dialog of this.waiting) if ('confirmLabel' in dialog) this.answer(dialog, false);
   }
 
   private add(content: Question | Report) {

@@ -1,6 +1,5 @@
 import { action, makeAutoObservable, reaction, runInAction } from 'mobx';
 import type { Library } from '../library/Library';
-import type { Authentication } from '../ports/DeviceLock';
 import type { AppPhase } from '../ports/Lifecycle';
 import type { Ports } from '../ports/Ports';
 import type { Dialogs } from './Dialogs';
@@ -9,11 +8,14 @@ import type { Notices } from './Notices';
 
 /** A picker or share sheet left open for longer than this counts as leaving the app. */
 const SYSTEM_UI_GRACE_MS = 5 * 60_000;
+/** Once it closes, the app is back within this, unless a share went on into another app. */
+const RETURN_GRACE_MS = 2000;
 
 /** Decides when locked projects open and close. The library is what enforces it. */
 export class LockStore {
   private phase: AppPhase = 'active';
-  private leftAt: number | null = null;
+  private absence: { since: number; excusedMs: number } | null = null;
+  private leftWhileOpen = false;
   private systemUiCount = 0;
   private prompt: symbol | null = null;
   /** A project's id, once for each screen that shows it. */
@@ -33,7 +35,8 @@ export class LockStore {
     const { ports, notices } = this.app;
     const stopListening = ports.lifecycle.onChange((phase) => this.enter(phase));
     const stopShielding = reaction(
-      () => this.anyOpen,
+      // Android draws nothing in the background, so its last frame needs the shield until the app is back.
+      () => this.anyOpen || this.leftWhileOpen,
       (on) => notices.watch(ports.deviceLock.shieldScreen(on)),
     );
     return () => {
@@ -57,7 +60,7 @@ export class LockStore {
   }
 
   async unlock(projectIds: readonly string[], reason: string): Promise<boolean> {
-    const answer = await this.prompting(() => this.app.library.locks.unlock(projectIds, reason));
+    const answer = await this.whilePrompt(() => this.app.library.locks.unlock(projectIds, reason));
     if (answer === 'unavailable') {
       this.app.dialogs.report('Screen lock needed', [
         'This device no longer has a screen lock, so locked projects stay locked. Set one again and they will open.',
@@ -70,7 +73,7 @@ export class LockStore {
   async authorised<T>(
     projectIds: readonly string[],
     reason: string,
-    task: () => Promise<T>,
+    task: () => T | Promise<T>,
   ): Promise<T | undefined> {
     const closed = projectIds.filter((id) => this.isClosed(id));
     if (!(await this.unlock(closed, reason))) return undefined;
@@ -87,7 +90,10 @@ export class LockStore {
     try {
       return await show();
     } finally {
-      runInAction(() => this.systemUiCount--);
+      runInAction(() => {
+        this.systemUiCount--;
+        this.expectReturn();
+      });
     }
   }
 
@@ -106,8 +112,8 @@ export class LockStore {
     return action(() => void this.visitScreens.delete(onVisitEnd));
   }
 
-  /** Only the newest prompt counts, so that one which never answers cannot hold the lock open. */
-  private async prompting(ask: () => Promise<Authentication>): Promise<Authentication> {
+  /** Wraps a system prompt. Only the newest counts, so that one which never answers cannot hold the lock open. */
+  async whilePrompt<T>(ask: () => Promise<T>): Promise<T> {
     const prompt = Symbol();
     this.prompt = prompt;
     try {
@@ -115,21 +121,37 @@ export class LockStore {
     } finally {
       runInAction(() => {
         if (this.prompt === prompt) this.prompt = null;
+        this.expectReturn();
       });
     }
   }
 
   private enter(phase: AppPhase) {
-    const now = this.app.ports.now().getTime();
-    const excused = this.systemUiCount > 0 || this.prompt !== null;
-    const overstayed = this.leftAt !== null && Math.abs(now - this.leftAt) > SYSTEM_UI_GRACE_MS;
-    if (phase === 'background' ? !excused : overstayed) this.leaveApp();
-    this.leftAt = phase === 'background' ? now : null;
     this.phase = phase;
+    this.leftWhileOpen = phase !== 'active' && (this.leftWhileOpen || this.anyOpen);
+    if (phase !== 'background') this.endAbsence();
+    else if (this.systemUiCount > 0 || this.prompt) this.excuseAbsence(SYSTEM_UI_GRACE_MS);
+    else this.leaveApp();
+  }
+
+  private expectReturn() {
+    if (this.absence) this.excuseAbsence(RETURN_GRACE_MS);
+  }
+
+  private excuseAbsence(excusedMs: number) {
+    this.endAbsence();
+    this.absence = { since: this.app.ports.now().getTime(), excusedMs };
+  }
+
+  private endAbsence() {
+    const { absence } = this;
+    this.absence = null;
+    if (absence && Math.abs(this.app.ports.now().getTime() - absence.since) > absence.excusedMs)
+      this.leaveApp();
   }
 
   private leaveApp() {
-    if (this.anyOpen) this.app.dialogs.cancelAll();
+    if (this.anyOpen) this.app.dialogs.cancelQuestions();
     this.app.library.locks.relock([...this.openIds.get()]);
     this.app.library.locks.endVisit();
     for (const onVisitEnd of this.visitScreens) onVisitEnd();

@@ -6,6 +6,8 @@ import { countOf } from '../domain/wording';
 import type { Core } from './createStores';
 import { mirror } from './mirror';
 
+export const LIMIT_REACHED = `The free plan holds ${countOf(FREE_PROJECT_LIMIT, 'project')}.`;
+
 export class ProjectsStore {
   private stored;
 
@@ -32,6 +34,10 @@ export class ProjectsStore {
     return this.active.find(({ id }) => id === lastProjectId) ?? sortProjects(this.active, 'lastUsed')[0];
   }
 
+  get itemCount(): number {
+    return this.stored.get().reduce((sum, project) => sum + project.itemCount, 0);
+  }
+
   get mayCreate(): boolean {
     return mayCreateProject(this.plan.isPremium, this.stored.get().length);
   }
@@ -41,8 +47,7 @@ export class ProjectsStore {
   }
 
   async create(draft: ProjectDraft): Promise<Project> {
-    if (!this.mayCreate)
-      throw new UserError(`The free plan holds ${countOf(FREE_PROJECT_LIMIT, 'project')}.`);
+    if (!this.mayCreate) throw new UserError(LIMIT_REACHED);
     if (draft.locked) await this.prepareLock();
     return this.app.library.projects.create(draft);
   }

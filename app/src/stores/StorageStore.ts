@@ -27,10 +27,9 @@ export class StorageStore {
 
   async deleteAll() {
     const { dialogs, jobs, library, locks, notices, projects } = this.app;
-    const itemCount = projects.all.reduce((sum, project) => sum + project.itemCount, 0);
     const confirmed = await dialogs.confirm({
       title: 'Delete all data?',
-      message: `This deletes ${countOf(projects.all.length, 'project')}, ${countOf(itemCount, 'item')} and your settings from this device. It cannot be undone. Your account and purchase stay.`,
+      message: `This deletes ${countOf(projects.all.length, 'project')}, ${countOf(projects.itemCount, 'item')} and your settings from this device. It cannot be undone. Your account and purchase stay.`,
       confirmLabel: 'Delete',
       danger: true,
       typed: 'DELETE',

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { duration } from './motion';
 
 export interface TappableProps extends Omit<
   ComponentProps<typeof Pressable>,
@@ -25,13 +26,15 @@ export function Tappable({ label, role = 'button', disabled, onPress, style, ...
         event.preventDefault();
         onPress();
       }}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.eased, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // Phones dim at once, as their own buttons do.
+  eased: Platform.select<object>({ web: { transition: `opacity ${duration.press}ms` }, default: {} }),
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });

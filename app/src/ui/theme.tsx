@@ -38,7 +38,7 @@ export const overPicture = {
   recording: '#D92D20',
 };
 
-export const space = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 };
+export const space = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, huge: 48 };
 export const radius = { sm: 8, md: 12, lg: 20, pill: 999 };
 export const measure = { icon: 24, target: 48, button: 52, form: 560, list: 720 };
 

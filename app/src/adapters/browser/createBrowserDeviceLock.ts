@@ -1,10 +1,14 @@
 import type { Authentication, DeviceLock } from '../../ports/DeviceLock';
 import type { Files } from '../../ports/Files';
 
-// Kept with the media, so that nobody can clear it and enrol afresh while the projects remain.
 const CREDENTIAL_PATH = 'device/lock-credential';
 const FLAGS_OFFSET = 32;
 const USER_VERIFIED = 4;
+/**
+ * A lost credential looks the same as a cancelled prompt. So every third try in a row makes a new
+ * one, which takes the same screen lock to pass.
+ */
+const TRIES_PER_CREDENTIAL = 3;
 
 const randomBytes = () => crypto.getRandomValues(new Uint8Array(32));
 
@@ -16,6 +20,7 @@ function verifiedUser(authenticatorData: ArrayBuffer): boolean {
 /** WebAuthn's platform authenticator, with user verification. */
 export function createBrowserDeviceLock(files: Files): DeviceLock {
   let prompt = new AbortController();
+  let tries = 0;
 
   const isAvailable = async () =>
     'PublicKeyCredential' in window &&
@@ -60,7 +65,9 @@ export function createBrowserDeviceLock(files: Files): DeviceLock {
     const { signal } = prompt;
     if (!(await isAvailable())) return 'unavailable';
     try {
-      const passed = await ((await isEnrolled()) ? verify(signal) : register(signal));
+      const renew = ++tries % TRIES_PER_CREDENTIAL === 0 || !(await isEnrolled());
+      const passed = await (renew ? register(signal) : verify(signal));
+      if (passed) tries = 0;
       return passed ? 'passed' : 'cancelled';
     } catch (failure) {
       if (failure instanceof DOMException && ['NotAllowedError', 'AbortError'].includes(failure.name))

@@ -1,9 +1,9 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { changesNothing } from '../../domain/edit';
-import type { MediaItem } from '../../domain/media';
 import { MarkupStore } from '../../stores/MarkupStore';
 import { useStores } from '../../stores/useStores';
 import { Header } from '../../ui/Header';
@@ -20,13 +20,18 @@ import { Canvas } from './Canvas';
 import { Tools } from './Tools';
 
 export function MarkupScreen({ route }: ScreenProps<'Markup'>) {
-  return <PhotoGate {...route.params}>{(photo) => <Editor photo={photo} />}</PhotoGate>;
+  // Above the gate, so that an edit in the making outlasts a relock.
+  const markup = useRef<MarkupStore>(null);
+  return (
+    <PhotoGate {...route.params}>
+      {(photo) => <Editor markup={(markup.current ??= new MarkupStore(photo))} />}
+    </PhotoGate>
+  );
 }
 
-const Editor = observer(function Editor({ photo }: { photo: MediaItem }) {
+const Editor = observer(function Editor({ markup }: { markup: MarkupStore }) {
   const { items, notices } = useStores();
   const navigator = useNavigator();
-  const [markup] = useState(() => new MarkupStore(photo));
   const [phase, setPhase] = useState<'editing' | 'saving' | 'saved'>('editing');
   const cancel = () => navigator.goBack();
   useUnsavedScreen(markup.changed && phase === 'editing');
@@ -36,7 +41,7 @@ const Editor = observer(function Editor({ photo }: { photo: MediaItem }) {
   async function save() {
     setPhase('saving');
     try {
-      await items.saveEdit(photo, markup.edit);
+      await items.saveEdit(markup.photo, markup.edit);
       setPhase('saved');
     } catch (failure) {
       notices.fail(failure, "Couldn't save; try again");
@@ -62,6 +67,8 @@ const Editor = observer(function Editor({ photo }: { photo: MediaItem }) {
       </Header>
       <Canvas markup={markup} />
       <Tools markup={markup} />
+      {/* Takes every touch, since a change made now would not be saved. */}
+      {phase !== 'editing' && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Screen>
   );
 });

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { observer } from 'mobx-react-lite';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -16,7 +16,10 @@ const BELOW_HEADER = 64;
 const readingTime = ({ message }: Notice) => 2500 + message.length * 50;
 
 export const Toasts = observer(function Toasts() {
-  const { notices } = useStores();
+  const { notices, ports } = useStores();
+  // A notice about a clip that the background cut off has to be there when the user returns.
+  const [inFront, setInFront] = useState(true);
+  useEffect(() => ports.lifecycle.onChange((phase) => setInFront(phase === 'active')), [ports]);
   const { top } = useSafeAreaInsets();
   const notice = notices.current;
 
@@ -25,9 +28,13 @@ export const Toasts = observer(function Toasts() {
     Toast.show({ type: 'notice', autoHide: false, swipeable: false });
     AccessibilityInfo.announceForAccessibility(notice.message);
     if (notice.kind === 'error') haptics.error();
+  }, [notice]);
+
+  useEffect(() => {
+    if (!notice || !inFront) return;
     const timer = setTimeout(() => notices.dismiss(notice), readingTime(notice));
     return () => clearTimeout(timer);
-  }, [notices, notice]);
+  }, [inFront, notices, notice]);
 
   if (!notice) return null;
   return (

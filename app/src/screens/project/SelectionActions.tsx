@@ -54,6 +54,8 @@ export const SelectionActions = observer(function SelectionActions({
   function play(chosen: Selection) {
     const ids = chosen.ids.toReversed();
     items.playlist = { projectId, ids };
+    // Viewer can refile and delete them, which the ticks would not follow.
+    selection.end();
     if (ids[0]) navigator.navigate('Viewer', { projectId, mediaId: ids[0], from: 'playlist' });
   }
 

@@ -1,13 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useCallback } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import type { MonthSummary } from '../../domain/months';
 import type { SelectionStore } from '../../stores/browsing/SelectionStore';
 import { useStores } from '../../stores/useStores';
 import { Header } from '../../ui/Header';
 import { HeaderButton } from '../../ui/HeaderButton';
-import { useKey } from '../shared/useKey';
+import { useDismiss } from '../shared/useDismiss';
 
 interface Props {
   selection: SelectionStore;
@@ -16,17 +13,7 @@ interface Props {
 
 export const SelectionHeader = observer(function SelectionHeader({ selection, months }: Props) {
   const { notices } = useStores();
-  useKey('Escape', () => selection.end());
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        selection.end();
-        return true;
-      });
-      return () => back.remove();
-    }, [selection]),
-  );
+  useDismiss(() => selection.end());
   return (
     <Header
       exit="Cancel"

@@ -10,7 +10,7 @@ import { HeaderButton } from '../../ui/HeaderButton';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { measure, space } from '../../ui/theme';
-import { useKey } from '../shared/useKey';
+import { useDismiss } from '../shared/useDismiss';
 import { useNavigator } from '../shared/useNavigator';
 import { CoverRow } from './CoverRow';
 import { HomeList } from './HomeList';
@@ -25,7 +25,7 @@ export function Search({ onOptions, onClose }: Props) {
   const stores = useStores();
   const [search] = useState(() => new SearchStore(stores));
   useEffect(() => search.start(), [search]);
-  useKey('Escape', onClose);
+  useDismiss(onClose);
   return (
     <>
       <View style={styles.bar}>

@@ -1,5 +1,4 @@
-import { FREE_PROJECT_LIMIT } from '../../domain/entitlement';
-import { countOf } from '../../domain/wording';
+import { LIMIT_REACHED } from '../../stores/ProjectsStore';
 import { useStores } from '../../stores/useStores';
 import { useNavigator } from './useNavigator';
 
@@ -9,7 +8,7 @@ export function useProjectLimit(): () => boolean {
   const navigator = useNavigator();
   return () => {
     if (projects.mayCreate) return true;
-    notices.info(`The free plan holds ${countOf(FREE_PROJECT_LIMIT, 'project')}.`);
+    notices.info(LIMIT_REACHED);
     navigator.navigate('Upgrade');
     return false;
   };

@@ -13,23 +13,25 @@ import { HeaderButton } from '../../ui/HeaderButton';
 import { Text, textLength } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
 import { useDiscardGuard, useUnsavedScreen } from '../shared/useDiscardGuard';
-import { useKey } from '../shared/useKey';
+import { useDismiss } from '../shared/useDismiss';
 import { itemFacts } from './itemFacts';
+import type { Place } from './Place';
 
 interface Props {
   item: MediaItem;
   items: ItemWindow;
+  place: Place;
   beside: boolean;
   onUnsaved: (unsaved: boolean) => void;
   onClose: () => void;
 }
 
 /** Docked and not modal, because a receipt has to stay readable while its amount is typed. */
-export function DetailsSheet({ item, items, beside, onUnsaved, onClose }: Props) {
-  const { library, notices, ports, settings } = useStores();
+export function DetailsSheet({ item, items, place, beside, onUnsaved, onClose }: Props) {
+  const { library, locks, notices, ports, settings } = useStores();
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
-  const { control, formState, handleSubmit, reset, setFocus } = useForm({
+  const { control, formState, getValues, handleSubmit, reset, setFocus } = useForm({
     defaultValues: detailsText(item, settings.currency),
     resolver: valibotResolver(detailsSchema(item, settings.currency, ports.now())),
     reValidateMode: 'onSubmit',
@@ -37,7 +39,14 @@ export function DetailsSheet({ item, items, beside, onUnsaved, onClose }: Props)
   const { isDirty } = formState;
 
   // The fields stay mounted from item to item, so that the keyboard stays up.
-  const fill = useEffectEvent(() => reset(detailsText(item, settings.currency), { keepFieldsRef: true }));
+  const fill = useEffectEvent(() => {
+    reset(detailsText(item, settings.currency), { keepFieldsRef: true });
+    if (place.draft && place.itemId === item.id)
+      reset(place.draft, { keepFieldsRef: true, keepDefaultValues: true });
+    return () => {
+      place.draft = locks.isClosed(item.projectId) ? getValues() : null;
+    };
+  });
   useLayoutEffect(() => fill(), [item.id]);
 
   useEffect(() => {
@@ -48,7 +57,7 @@ export function DetailsSheet({ item, items, beside, onUnsaved, onClose }: Props)
   useEffect(() => sheet.current?.focus(), []);
   useUnsavedScreen(isDirty);
   const dismiss = useDiscardGuard(isDirty, onClose);
-  useKey('Escape', dismiss);
+  useDismiss(dismiss);
 
   const submit = handleSubmit(async (details) => {
     // Taken first, since a corrected date changes the order.

@@ -5,7 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import type { View } from 'react-native';
-import type { MediaItem } from '../../domain/media';
+import type { MediaItem, Selection } from '../../domain/media';
 import { useStores } from '../../stores/useStores';
 import { ActionBar } from '../../ui/ActionBar';
 import { ProjectPicker } from '../shared/ProjectPicker';
@@ -22,7 +22,7 @@ interface Props {
 export function ItemActions({ item, visiting, detailsOpen, onDetails }: Props) {
   const { exports, items } = useStores();
   const navigator = useNavigator();
-  const [moving, setMoving] = useState(false);
+  const [moving, setMoving] = useState<Selection | null>(null);
   const detailsButton = useRef<ComponentRef<typeof View>>(null);
   useEffect(() => {
     const button = detailsButton.current;
@@ -45,7 +45,7 @@ export function ItemActions({ item, visiting, detailsOpen, onDetails }: Props) {
             onPress: () => navigator.navigate('Markup', { projectId, mediaId: id }),
           },
           { label: 'Details', glyph: Info, ref: detailsButton, onPress: onDetails },
-          { label: 'Move', glyph: FolderInput, onPress: () => setMoving(true) },
+          { label: 'Move', glyph: FolderInput, onPress: () => setMoving(selection) },
           remove,
         ]}
       />
@@ -53,8 +53,8 @@ export function ItemActions({ item, visiting, detailsOpen, onDetails }: Props) {
         <ProjectPicker
           title="Move to"
           exceptId={projectId}
-          onPick={(project) => void items.move(selection, project)}
-          onClose={() => setMoving(false)}
+          onPick={(project) => void items.move(moving, project)}
+          onClose={() => setMoving(null)}
         />
       )}
     </>

@@ -2,7 +2,7 @@ import type { VideoPlayer } from 'expo-video';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { observer } from 'mobx-react-lite';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatMoney } from '../../domain/money';
@@ -19,6 +19,7 @@ import { useNavigator } from '../shared/useNavigator';
 import { DetailsSheet } from './DetailsSheet';
 import { ItemActions } from './ItemActions';
 import { Pager, type PagerHandle } from './Pager';
+import type { Place } from './Place';
 import { PlaybackBar } from './PlaybackBar';
 import { Slide } from './Slide';
 import { Steppers } from './Steppers';
@@ -30,20 +31,22 @@ const REACH = 3;
 
 interface Props {
   load: () => Sequence | Promise<Sequence>;
-  firstId: string;
+  place: Place;
   mode: 'project' | 'visit' | 'playlist';
 }
 
-export const Viewer = observer(function Viewer({ load, firstId, mode }: Props) {
+export const Viewer = observer(function Viewer({ load, place, mode }: Props) {
   const navigator = useNavigator();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [{ width }, onLayout] = useSize();
-  const items = useItemWindow(load, { reach: REACH, followedId: firstId });
+  const items = useItemWindow(load, { reach: REACH, followedId: place.itemId });
   const slideshow = useSlideshow(items, mode === 'playlist');
   const pager = useRef<PagerHandle>(null);
   const [player, setPlayer] = useState<VideoPlayer | null>(null);
-  const [showing, setShowing] = useState<'controls' | 'picture' | 'details'>('controls');
+  const [showing, setShowing] = useState<'controls' | 'picture' | 'details'>(
+    place.draft && mode !== 'visit' ? 'details' : 'controls',
+  );
   const [unsaved, setUnsaved] = useState(false);
 
   const close = () => navigator.goBack();
@@ -53,6 +56,10 @@ export const Viewer = observer(function Viewer({ load, firstId, mode }: Props) {
   useKey('ArrowRight', () => items.moveTo(items.index + 1), !unsaved);
 
   const item = items.current;
+  useEffect(() => {
+    if (item) place.itemId = item.id;
+  }, [item, place]);
+
   const beside = width > measure.list;
   const caption = [item?.amount && formatMoney(item.amount), item?.note].filter(Boolean).join(' · ');
   return (
@@ -132,6 +139,7 @@ export const Viewer = observer(function Viewer({ load, firstId, mode }: Props) {
           <DetailsSheet
             item={item}
             items={items}
+            place={place}
             beside={beside}
             onUnsaved={setUnsaved}
             onClose={() => setShowing('controls')}

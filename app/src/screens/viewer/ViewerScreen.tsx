@@ -1,16 +1,20 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { listSequence, projectSequence } from '../../stores/browsing/Sequence';
 import { useStores } from '../../stores/useStores';
 import { LockGate } from '../shared/LockGate';
-import type { Routes, ScreenProps } from '../shared/routes';
+import type { ScreenProps } from '../shared/routes';
 import { useLeaveWhen } from '../shared/useLeaveWhen';
+import type { Place } from './Place';
 import { Viewer } from './Viewer';
 
 export const ViewerScreen = observer(function ViewerScreen({ route }: ScreenProps<'Viewer'>) {
   const { items, library, locks } = useStores();
   const { projectId, mediaId, from } = route.params;
-  if (from === 'camera' && locks.isClosed(projectId)) return <VisitViewer {...route.params} />;
+  // Above the gate, so that the place and any unsaved typing outlast a relock.
+  const place = useMemo((): Place => ({ itemId: mediaId, draft: null }), [mediaId]);
+  if (from === 'camera' && locks.isClosed(projectId))
+    return <VisitViewer projectId={projectId} place={place} />;
 
   const playlist = from === 'playlist' ? items.playlist : null;
   async function load() {
@@ -23,13 +27,13 @@ export const ViewerScreen = observer(function ViewerScreen({ route }: ScreenProp
   }
   return (
     <LockGate projectId={projectId}>
-      {() => <Viewer key={mediaId} load={load} firstId={mediaId} mode={playlist ? 'playlist' : 'project'} />}
+      {() => <Viewer key={mediaId} load={load} place={place} mode={playlist ? 'playlist' : 'project'} />}
     </LockGate>
   );
 });
 
 /** The shots of this visit to Camera, for someone who has not unlocked their project. */
-function VisitViewer({ projectId, mediaId }: Routes['Viewer']) {
+function VisitViewer({ projectId, place }: { projectId: string; place: Place }) {
   const { library, locks } = useStores();
   const [over, setOver] = useState(false);
   useEffect(() => locks.showVisit(() => setOver(true)), [locks]);
@@ -38,7 +42,7 @@ function VisitViewer({ projectId, mediaId }: Routes['Viewer']) {
     !over && (
       <Viewer
         load={() => listSequence(library.items, library.locks.visitShots(projectId))}
-        firstId={mediaId}
+        place={place}
         mode="visit"
       />
     )

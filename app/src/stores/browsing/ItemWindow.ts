@@ -88,7 +88,8 @@ export class ItemWindow {
     const found = followedId ? await sequence.indexOf(followedId) : null;
     const index = Math.max(0, Math.min(found ?? this.index, sequence.count - 1));
     const loaded = await fetchRange(sequence, ...this.rangeAround(index, sequence));
-    if (followedId !== this.followedId) {
+    const shifted = found !== null && loaded.some(([at, { id }]) => at === index && id !== followedId);
+    if (shifted || followedId !== this.followedId) {
       this.refresh();
       return;
     }
