@@ -33,7 +33,10 @@ export async function drawPage(
 ) {
   async function drawRun({ text, size, bold, color, x, y, width, embedded }: PlacedRun) {
     const layer = { kind: 'text', text, size, bold, color, x, y: y + size * BASELINE } as const;
-    if (embedded) return page.text(layer);
+    if (embedded) {
+      page.text(layer);
+      return;
+    }
     const scale = TEXT_PIXELS_PER_POINT;
     const pixels = { width: Math.ceil(width * scale) + 1, height: Math.floor(size * LEADING * scale) };
     const layers = [{ ...layer, size: size * scale, x: 0, y: size * BASELINE * scale }];
