@@ -31,7 +31,7 @@ async function mountSensor([png, rotation, flip]) {
   };
 }
 
-test('frames in all 8 orientations are stored upright, also those that wait on disk', async ({
+test('frames in all 8 orientations are stored upright, also those that wait their turn', async ({
   app,
   page,
 }) => {

@@ -3,6 +3,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from '../../domain/geometry';
 import { useStores } from '../../stores/useStores';
 import { space } from '../../ui/theme';
 import { useNavigator } from '../shared/useNavigator';
@@ -118,7 +119,7 @@ const ZoomTool = observer(function ZoomTool() {
   const { controls } = useStores().capture;
   const range = controls.abilities?.zoom;
   if (!range) return null;
-  const stops = ZOOM_STOPS.filter((stop) => stop >= range.min && stop <= range.max);
+  const stops = ZOOM_STOPS.map((stop) => clamp(stop, range.min, range.max));
   const text = `${Number(controls.zoom.toFixed(1))}×`;
   return (
     <Tool

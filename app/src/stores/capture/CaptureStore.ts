@@ -1,7 +1,6 @@
-import { makeAutoObservable, observableRef, reaction, runInAction, when } from 'mobx';
+import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
 import type { ProjectSummary } from '../../domain/project';
 import type { MediaFacts, Staged } from '../../library/Library';
-import type { CameraSession } from '../../ports/Camera';
 import type { Core } from '../createStores';
 import type { Notice } from '../Notices';
 import type { ProjectsStore } from '../ProjectsStore';
@@ -13,8 +12,6 @@ import { inspectClip, judgeClip, LeftForNextStart } from './finishedClip';
 import { LastCapture } from './LastCapture';
 import type { LiveCamera } from './LiveCamera';
 import { Viewfinder } from './Viewfinder';
-
-const ADJUSTING_PATIENCE_MS = 3000;
 
 /** A staged file that is ready for its row, and what the user should hear once it has one. */
 interface Shot {
@@ -32,7 +29,7 @@ export class CaptureStore {
   readonly countdown = new Countdown();
   shotsFired = 0;
   private activeProjectId: string | null = null;
-  private underWay = { capturing: 0, saving: 0 };
+  private underWay = { capturing: 0, unsaved: 0 };
   private failure: Notice | null = null;
 
   constructor(private app: Core & { plan: { isPremium: boolean }; projects: ProjectsStore }) {
@@ -51,6 +48,10 @@ export class CaptureStore {
         () => this.viewfinder.visible,
         (visible) => (visible ? this.disk.start() : this.rest()),
       ),
+      reaction(
+        () => this.viewfinder.live,
+        () => this.clip.stop('interrupted'),
+      ),
       this.viewfinder.start(),
       this.last.start(),
       () => this.rest(),
@@ -60,9 +61,9 @@ export class CaptureStore {
 
   /** `error` lasts as long as its message shows. */
   get status(): 'idle' | 'capturing' | 'recording' | 'saving' | 'error' {
-    if (this.clip.recording) return 'recording';
+    if (this.clip.busy && !this.clip.ending) return 'recording';
     if (this.underWay.capturing > 0) return 'capturing';
-    if (this.underWay.saving > 0 || this.clip.stopping) return 'saving';
+    if (this.underWay.unsaved > 0) return 'saving';
     return this.failure && this.failure === this.app.notices.current ? 'error' : 'idle';
   }
 
@@ -111,7 +112,7 @@ export class CaptureStore {
       this.shotsFired++ === 0 && ports.files.requestPersistence(),
       this.underWay.capturing === 0 && library.projects.markUsed(project.id),
     ]);
-    this.capture(viewfinder.live, project.id).catch((failure: unknown) => {
+    this.during('unsaved', this.capture(viewfinder.live, project.id)).catch((failure: unknown) => {
       notices.fail(failure, "Couldn't save; try again");
       runInAction(() => (this.failure = notices.current));
     });
@@ -127,38 +128,36 @@ export class CaptureStore {
       capturedAt: ports.now().toISOString(),
       origin: 'capture',
     });
-    if (isPhoto && live.adjusting) {
-      await when(() => !live.adjusting, { timeout: ADJUSTING_PATIENCE_MS }).catch(() => undefined);
-    }
-    const held = { orientation: this.viewfinder.orientation, manual: live.exposure.applied };
-    const shooting = isPhoto ? this.photograph(live.session, staged) : this.film(live.session, staged);
+    const { orientation } = this.viewfinder;
+    const shooting = isPhoto
+      ? this.during('capturing', this.photograph(live, staged))
+      : this.film(live, staged);
     const { facts, remark } = await shooting.catch(async (failure: unknown) => {
       if (!(failure instanceof LeftForNextStart)) await library.intake.discard(staged);
       throw failure;
     });
-    this.last.show(await this.during('saving', library.intake.add(staged, { ...held, ...facts })));
+    this.last.show(await library.intake.add(staged, { ...facts, orientation }));
     if (remark) notices.info(remark);
   }
 
-  private async photograph(
-    session: CameraSession,
-    { filePath, thumbPath, capturedAt }: Staged,
-  ): Promise<Shot> {
+  private async photograph(live: LiveCamera, { filePath, thumbPath, capturedAt }: Staged): Promise<Shot> {
     const { flash, hdr } = this.controls;
     const request = { filePath, thumbPath, capturedAt: new Date(capturedAt), flash };
-    const facts = await this.during('capturing', session.takePhoto(request));
+    const manual = await live.settledExposure();
+    const facts = { ...(await live.session.takePhoto(request)), manual };
     return { facts, remark: hdr && !facts.hdr && "HDR didn't work for this shot, so it is a plain photo." };
   }
 
-  private async film(session: CameraSession, staged: Staged): Promise<Shot> {
+  private async film(live: LiveCamera, staged: Staged): Promise<Shot> {
     const { uhd } = this.controls;
     const { viewfinder } = this;
-    const ending = await viewfinder.holdingSetup(() => this.clip.record(session, staged.filePath));
-    const facts = await this.during('saving', inspectClip(this.app.library.intake, staged, viewfinder));
-    return { facts, remark: judgeClip(facts, { ending, uhd }) };
+    const manual = live.settledExposure();
+    const ending = await viewfinder.holdingSetup(() => this.clip.record(live.session, staged.filePath));
+    const facts = await inspectClip(this.app.library.intake, staged, viewfinder);
+    return { facts: { ...facts, manual: await manual }, remark: judgeClip(facts, { ending, uhd }) };
   }
 
-  private during<T>(step: 'capturing' | 'saving', work: Promise<T>): Promise<T> {
+  private during<T>(step: 'capturing' | 'unsaved', work: Promise<T>): Promise<T> {
     this.underWay[step]++;
     return work.finally(() => runInAction(() => this.underWay[step]--));
   }

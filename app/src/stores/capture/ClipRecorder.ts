@@ -22,8 +22,8 @@ export class ClipRecorder {
   /** From the press until the recorder has let go. */
   busy = false;
   elapsedSec = 0;
+  ending: ClipEnding | null = null;
   private started = false;
-  private ending: ClipEnding | null = null;
 
   constructor(
     private app: Core,
@@ -34,10 +34,6 @@ export class ClipRecorder {
 
   get recording(): boolean {
     return this.started && !this.ending;
-  }
-
-  get stopping(): boolean {
-    return this.busy && this.ending !== null;
   }
 
   /** Resolves, with the reason, when there is no more to wait for. Rejects if nothing was recorded. */

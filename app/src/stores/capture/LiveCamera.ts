@@ -1,9 +1,11 @@
-import { compareStructural, makeObservable, observableRef, reaction, runInAction } from 'mobx';
+import { compareStructural, makeObservable, observableRef, reaction, runInAction, when } from 'mobx';
 import type { ManualExposure } from '../../domain/media';
 import type { CameraSession } from '../../ports/Camera';
 import { coalesce } from '../coalesce';
 import type { Notices } from '../Notices';
 import type { CameraControls } from './CameraControls';
+
+const PATIENCE_MS = 3000;
 
 /** Keeps one running camera in step with the controls, until it is released. */
 export class LiveCamera {
@@ -33,8 +35,11 @@ export class LiveCamera {
     }
   }
 
-  get adjusting(): boolean {
-    return !compareStructural(this.exposure.asked, this.controls.exposure);
+  /** What the camera has applied, once it has caught up with the controls. */
+  async settledExposure(): Promise<ManualExposure | null> {
+    const caughtUp = () => compareStructural(this.exposure.asked, this.controls.exposure);
+    if (!caughtUp()) await when(caughtUp, { timeout: PATIENCE_MS }).catch(() => undefined);
+    return this.exposure.applied;
   }
 
   release() {

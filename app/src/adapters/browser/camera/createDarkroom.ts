@@ -1,30 +1,34 @@
 import { clamp } from '../../../domain/geometry';
 import type { PhotoRequest, TakenPhoto } from '../../../ports/Camera';
-import { transfer } from '../workers/connect';
 import { createPool } from '../workers/createPool';
 import type { DarkroomWorker } from './darkroom.worker';
-import type { Negative } from './negatives';
+import { handOver, type Negative } from './negatives';
+
+/** Sixteen 1080p frames, or four of 4K. Any more wait on disk. */
+const MOST_WAITING_PIXELS = 16 * 1920 * 1080;
 
 const spawn = () => new Worker(new URL('./darkroom.worker', window.location.href));
 
-const handOver = <T extends Negative>(negative: T) =>
-  negative instanceof VideoFrame ? transfer(negative, [negative]) : negative;
-
 /** Turns frames into stored photos, in workers. */
 export function createDarkroom() {
-  const size = clamp(navigator.hardwareConcurrency - 1, 2, 4);
+  const size = clamp(navigator.hardwareConcurrency, 2, 4);
   const developers = createPool<DarkroomWorker>(size, spawn);
   const porter = createPool<DarkroomWorker>(1, spawn);
   let developing = 0;
   let parked = 0;
 
-  /** An open frame holds one of the camera's few buffers, and megabytes. One that must wait does so on disk. */
-  function park(frame: VideoFrame, { filePath }: PhotoRequest): Promise<Negative> {
-    return porter((worker) => worker.park(handOver(frame), `${filePath}.${parked++}.frame`));
+  /** A frame holds one of the camera's few buffers, so one that must wait is copied out of it. */
+  function setAside(frame: VideoFrame, { filePath }: PhotoRequest): Promise<Negative> {
+    const hasRoom = (developing - size) * frame.codedWidth * frame.codedHeight <= MOST_WAITING_PIXELS;
+    return porter<Negative>((worker) =>
+      hasRoom
+        ? worker.copyOut(handOver(frame))
+        : worker.park(handOver(frame), `${filePath}.${parked++}.frame`),
+    );
   }
 
   return {
-    park,
+    setAside,
 
     /** Starts the workers ahead of the first press. */
     warm() {
@@ -39,9 +43,11 @@ export function createDarkroom() {
       request: PhotoRequest,
     ): Promise<TakenPhoto> {
       try {
-        const waits = developing++ >= size && middle instanceof VideoFrame;
-        const negative = waits ? await park(middle, request) : middle;
-        return await developers((worker) => worker.develop(handOver(negative), bracket, request));
+        const waits = ++developing > size && middle instanceof VideoFrame;
+        const negative = waits ? await setAside(middle, request) : middle;
+        return await developers((worker) =>
+          worker.develop(request, handOver(negative), ...bracket.map(handOver)),
+        );
       } finally {
         developing--;
       }

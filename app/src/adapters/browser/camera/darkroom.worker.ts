@@ -1,13 +1,12 @@
-import { PHOTO_QUALITY } from '../../../domain/media';
+import { scaleSize } from '../../../domain/geometry';
+import { PHOTO_QUALITY, THUMBNAIL_QUALITY, thumbnailSize } from '../../../domain/media';
 import { withCaptureTime } from '../../../formats/jpegMetadata';
 import type { PhotoRequest, TakenPhoto } from '../../../ports/Camera';
 import { writeFile } from '../files/opfs';
-import { blankCanvas, encodeJpeg, writeThumbnail } from '../images/canvas';
+import { blankCanvas, encodeJpeg } from '../images/canvas';
 import { expose } from '../workers/connect';
 import { mergeBracket } from './hdr/mergeBracket';
-import { park, print, type Negative } from './negatives';
-
-type Print = OffscreenCanvasRenderingContext2D;
+import { copyOut, drawAt, park, print, type Negative, type Print } from './negatives';
 
 const pixelsOf = (context: Print) => context.getImageData(0, 0, context.canvas.width, context.canvas.height);
 
@@ -21,19 +20,30 @@ async function merge(middle: Print, bracket: Negative[]): Promise<Print> {
 
 const api = {
   wake: () => undefined,
+  copyOut,
   park,
 
-  async develop(negative: Negative, bracket: Negative[], request: PhotoRequest): Promise<TakenPhoto> {
+  async develop(request: PhotoRequest, negative: Negative, ...bracket: Negative[]): Promise<TakenPhoto> {
     const middle = await print(negative);
     // Whatever spoils a merge, the middle frame is still a photo.
     const merged = bracket.length > 0 ? await merge(middle, bracket).catch(() => null) : null;
     const { canvas } = merged ?? middle;
     const size = { width: canvas.width, height: canvas.height };
-    const jpeg = withCaptureTime(await encodeJpeg(canvas, PHOTO_QUALITY), request.capturedAt);
-    await writeFile(request.filePath, jpeg);
-    await writeThumbnail(canvas, size, request.thumbPath);
+    // Two plain steps average enough pixels, at a fraction of the cost of the browser's smooth scaling.
+    const double = drawAt(scaleSize(thumbnailSize(size), 2), canvas).canvas;
+    const [jpeg, thumbnail] = await Promise.all([
+      encodeJpeg(canvas, PHOTO_QUALITY),
+      encodeJpeg(drawAt(thumbnailSize(size), double).canvas, THUMBNAIL_QUALITY),
+    ]);
     // Frees the pixels now. The collector would leave them for the length of a burst.
-    canvas.width = 0;
+    canvas.width = double.width = 0;
+
+    const writes = [
+      writeFile(request.filePath, withCaptureTime(jpeg, request.capturedAt)),
+      writeFile(request.thumbPath, thumbnail),
+    ];
+    // A failure is reported once both have ended, so that clearing up misses neither.
+    await Promise.all(writes).finally(() => Promise.allSettled(writes));
     return { ...size, hdr: merged !== null };
   },
 };

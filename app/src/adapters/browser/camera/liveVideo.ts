@@ -18,13 +18,15 @@ export async function playTrack(track: MediaStreamTrack): Promise<HTMLVideoEleme
   // Leaving the page pauses it, while a shot under way may still need frames.
   video.onpause = () => track.readyState === 'live' && video.play().catch(() => undefined);
   await video.play();
+  // It counts as playing a moment before it has a frame to give.
+  await newFrames(video, 1);
   return video;
 }
 
 /** A hidden page presents no frames, hence the upper bound. */
-export async function newFrames(video: HTMLVideoElement): Promise<void> {
+export async function newFrames(video: HTMLVideoElement, wanted = SETTLING.frames): Promise<void> {
   async function count() {
-    for (let seen = 0; seen < SETTLING.frames; seen++) {
+    for (let seen = 0; seen < wanted; seen++) {
       await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
     }
   }

@@ -1,6 +1,8 @@
 import { DiskFullError } from '../../../domain/errors';
-import { handleAt, locate, needingSpace } from '../files/opfs';
+import type { Size } from '../../../domain/geometry';
+import { locate, needingSpace, openAccess } from '../files/opfs';
 import { blankCanvas } from '../images/canvas';
+import { transfer } from '../workers/connect';
 
 interface ParkedFrame {
   path: string;
@@ -9,6 +11,11 @@ interface ParkedFrame {
 
 /** A frame that is not yet a photo. */
 export type Negative = VideoFrame | ParkedFrame;
+export type Print = OffscreenCanvasRenderingContext2D;
+
+/** Marks a frame to be moved to another thread, so that none is left open on this one. */
+export const handOver = <T extends Negative>(negative: T) =>
+  negative instanceof VideoFrame ? transfer(negative, [negative]) : negative;
 
 // A worker handles one frame at a time, and a new buffer for each would pile up until collected.
 let buffer = new Uint8Array();
@@ -25,7 +32,7 @@ async function remove(path: string) {
 
 /** Not flushed: nothing reads a parked frame after a crash. */
 async function withFile<T>(path: string, visit: (file: FileSystemSyncAccessHandle) => T): Promise<T> {
-  const file = await (await handleAt(path, true)).createSyncAccessHandle();
+  const file = await openAccess(path);
   try {
     return visit(file);
   } finally {
@@ -33,13 +40,10 @@ async function withFile<T>(path: string, visit: (file: FileSystemSyncAccessHandl
   }
 }
 
-/** Writes the frame's raw pixels to a file, and closes it. */
-export async function park(
-  frame: VideoFrame & { rotation?: number; flip?: boolean },
-  path: string,
-): Promise<ParkedFrame> {
+/** Takes all that is needed to make the frame again, and closes it. */
+async function takeApart(frame: VideoFrame & { rotation?: number; flip?: boolean }) {
   const { visibleRect, timestamp, rotation, flip } = frame;
-  // A frame that lives on the GPU has no format of its own.
+  // A frame that lives on the GPU may have no format of its own.
   const options: VideoFrameCopyToOptions = frame.format ? {} : { format: 'RGBX' };
   const init = {
     format: frame.format ?? 'RGBX',
@@ -52,13 +56,23 @@ export async function park(
   };
   const pixels = bufferOf(frame.allocationSize(options));
   await frame.copyTo(pixels, options).finally(() => frame.close());
+  return { pixels, init };
+}
+
+export async function copyOut(frame: VideoFrame): Promise<VideoFrame> {
+  const { pixels, init } = await takeApart(frame);
+  return handOver(new VideoFrame(pixels, init));
+}
+
+export async function park(frame: VideoFrame, path: string): Promise<ParkedFrame> {
+  const { pixels, init } = await takeApart(frame);
   const written = await needingSpace(() => withFile(path, (file) => file.write(pixels)));
   if (written === pixels.length) return { path, init };
   await remove(path);
   throw new DiskFullError();
 }
 
-async function unpark({ path, init }: ParkedFrame): Promise<VideoFrame> {
+function unpark({ path, init }: ParkedFrame): Promise<VideoFrame> {
   return withFile(path, (file) => {
     const pixels = bufferOf(file.getSize());
     file.read(pixels);
@@ -66,13 +80,18 @@ async function unpark({ path, init }: ParkedFrame): Promise<VideoFrame> {
   }).finally(() => remove(path));
 }
 
+export function drawAt(size: Size, picture: CanvasImageSource): Print {
+  const context = blankCanvas(size);
+  context.imageSmoothingQuality = 'low';
+  context.drawImage(picture, 0, 0, size.width, size.height);
+  return context;
+}
+
 /** Draws the negative upright, and lets go of it. */
-export async function print(negative: Negative): Promise<OffscreenCanvasRenderingContext2D> {
+export async function print(negative: Negative): Promise<Print> {
   const frame = negative instanceof VideoFrame ? negative : await unpark(negative);
   try {
-    const context = blankCanvas({ width: frame.displayWidth, height: frame.displayHeight });
-    context.drawImage(frame, 0, 0);
-    return context;
+    return drawAt({ width: frame.displayWidth, height: frame.displayHeight }, frame);
   } finally {
     frame.close();
   }

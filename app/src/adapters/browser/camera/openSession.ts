@@ -47,7 +47,7 @@ export async function openSession({ devices, files, darkroom }: Parts, setup: Ca
       for (const step of BRACKET_EV) {
         await controls.setExposure({ iso: null, shutterSec: null, evBias: (exposure?.evBias ?? 0) + step });
         await settle(video);
-        negatives.push(await darkroom.park(new VideoFrame(video), request));
+        negatives.push(await darkroom.setAside(new VideoFrame(video), request));
       }
     } catch (refusal) {
       console.warn(refusal);
@@ -60,7 +60,7 @@ export async function openSession({ devices, files, darkroom }: Parts, setup: Ca
     const lit = request.flash === 'on' || (request.flash === 'auto' && looksDim(video));
     if (lit) await controls.setTorch(true).then(() => settle(video), console.warn);
     const frame = new VideoFrame(video);
-    deliver(setup.hdr ? [await darkroom.park(frame, request), ...(await bracket(request))] : [frame]);
+    deliver(setup.hdr ? [await darkroom.setAside(frame, request), ...(await bracket(request))] : [frame]);
     if (lit) await controls.setTorch(false);
     if (setup.hdr) await controls.setExposure(exposure).then(() => settle(video));
   }
