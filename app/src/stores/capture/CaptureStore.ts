@@ -136,7 +136,9 @@ export class CaptureStore {
       if (!(failure instanceof LeftForNextStart)) await library.intake.discard(staged);
       throw failure;
     });
-    this.last.show(await library.intake.add(staged, { ...facts, orientation }));
+    const item = await library.intake.add(staged, { ...facts, orientation });
+    // In a burst, loading thumbnails that nobody has time to see would slow the saves behind them.
+    if (this.underWay.unsaved === 1 || !this.last.justSaved) this.last.show(item);
     if (remark) notices.info(remark);
   }
 
