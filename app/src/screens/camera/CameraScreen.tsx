@@ -9,7 +9,7 @@ import { ProjectEditor } from '../shared/ProjectEditor';
 import { ProjectPicker } from '../shared/ProjectPicker';
 import type { ScreenProps } from '../shared/routes';
 import { CameraTrouble } from './CameraTrouble';
-import { ControlDeck } from './ControlDeck';
+import { ControlDeck, DECK_HEIGHTS } from './ControlDeck';
 import { LiveView } from './LiveView';
 import { ProjectPrompt } from './ProjectPrompt';
 import { StatusLine } from './StatusLine';
@@ -73,5 +73,11 @@ export const CameraScreen = observer(function CameraScreen({ navigation, route }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  middle: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  middle: {
+    flex: 1,
+    marginBottom: DECK_HEIGHTS.whole,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
 });

@@ -45,6 +45,8 @@ export const ControlDeck = observer(function ControlDeck() {
 
 const styles = StyleSheet.create({
   deck: {
+    position: 'absolute',
+    bottom: 0,
     width: '100%',
     maxWidth: 420,
     alignSelf: 'center',

@@ -72,7 +72,7 @@ export class Viewfinder {
   /** Returns a function that hides it again. */
   show(): () => void {
     this.screensInFront++;
-    return () => runInAction(() => void this.screensInFront--);
+    return () => runInAction(() => this.screensInFront--);
   }
 
   retry() {
