@@ -24,7 +24,7 @@ test('a dropped folder is imported upright, and a browser without a Save dialog 
   app,
 }, { outputDir }) => {
   const folder = path.join(outputDir, 'Site visit');
-  const sideways = await testCard(120, 160).rotate(270).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+  const sideways = await testCard(1200, 1600).rotate(270).withMetadata({ orientation: 6 }).jpeg().toBuffer();
   fs.mkdirSync(path.join(folder, 'inner'), { recursive: true });
   fs.writeFileSync(path.join(folder, 'inner/IMG_20250304_101500.PNG'), sideways);
   fs.writeFileSync(path.join(folder, 'IMG_20250304_101500 copy.jpg'), sideways);
@@ -51,7 +51,7 @@ test('a dropped folder is imported upright, and a browser without a Save dialog 
   await fillBackupSheet(app);
   const [download] = await takeShared(app, 1, () => app.press('Back up'));
   const [{ width, height, file, thumbnail }] = await backupItems(download.buffer);
-  expect([width, height, await corners(thumbnail), file]).toEqual([120, 160, UPRIGHT, sideways]);
+  expect([width, height, await corners(thumbnail), file]).toEqual([1200, 1600, UPRIGHT, sideways]);
   await expect.poll(() => app.storedFiles('scratch/')).toEqual([]);
 });
 

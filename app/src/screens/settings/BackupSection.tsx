@@ -1,5 +1,3 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { auditTime, startWith, switchMap } from 'rxjs';
@@ -53,16 +51,11 @@ export const BackupSection = observer(function BackupSection() {
         />
         <Row
           label="Back up"
-          glyph={HardDriveDownload}
+          tone="link"
           disabled={backups.busy || projects.all.length === 0}
           onPress={() => setAsking(true)}
         />
-        <Row
-          label="Restore backup"
-          glyph={ArchiveRestore}
-          disabled={backups.busy}
-          onPress={() => backups.restore()}
-        />
+        <Row label="Restore backup" tone="link" disabled={backups.busy} onPress={() => backups.restore()} />
       </Section>
       {asking && <BackupSheet onClose={() => setAsking(false)} />}
       {backups.prompt && <PassphraseSheet prompt={backups.prompt} />}
