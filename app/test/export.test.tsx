@@ -1,4 +1,5 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
+import { configure, waitFor } from '@testing-library/react-native';
 import { when } from 'mobx';
 import fs from 'node:fs';
 import path from 'node:path';
@@ -11,6 +12,8 @@ import { createStores } from '../src/stores/createStores';
 import { filesUnder } from './standIns/nodeFiles';
 import { addProject, jpeg } from './support/seed';
 import { testPorts } from './support/testPorts';
+
+configure({ asyncUtilTimeout: 10_000 });
 
 const OPTIONS = { format: 'zip', delivery: 'share', stamp: false, photosPerPage: 2, withCsv: false };
 const at = (month, day) => new Date(2025, month - 1, day, 14, 3, 23).toISOString();
@@ -61,15 +64,70 @@ test('a selection goes to the share sheet once, under readable names and without
   expect(fs.readFileSync(stored(items[0].filePath)).includes('Secretville')).toBe(true);
 });
 
-test('copies kept for a late reader go at the start and when anything is deleted', async () => {
+test('copies kept for a late reader go at the start, when they are old and when anything is deleted', async () => {
   await open(1);
   const sweep = jest.spyOn(ports.share, 'sweep');
   const stop = stores.exports.start();
   await stores.exports.share(selection);
+  ports.lifecycle.enter('background', 'active');
+  await stores.exports.share(selection);
   expect(sweep).toHaveBeenCalledTimes(1);
+  ports.now = () => new Date(Date.now() + 11 * 60_000);
+  ports.lifecycle.enter('background', 'active');
+  await waitFor(() => expect(sweep).toHaveBeenCalledTimes(2));
   await library.items.remove(selection);
-  expect(sweep).toHaveBeenCalledTimes(2);
+  await waitFor(() => expect(sweep).toHaveBeenCalledTimes(3));
   stop();
+});
+
+test('while the share sheet is open, a repeat is ignored, and another share and a sweep wait', async () => {
+  await open(2);
+  const [one, other] = selection.ids.map((id) => ({ ...selection, ids: [id] }));
+  const stop = stores.exports.start();
+  let closeSheet;
+  const send = jest
+    .spyOn(ports.share, 'send')
+    .mockReturnValueOnce(new Promise((resolve) => (closeSheet = resolve)));
+  const sharing = stores.exports.share(one);
+  await waitFor(() => expect(send).toHaveBeenCalled());
+  const sweep = jest.spyOn(ports.share, 'sweep');
+
+  await stores.exports.share(one);
+  const exporting = stores.exports.export(one, OPTIONS);
+  await waitFor(() => expect(filesUnder(stored('scratch'))).toHaveLength(2));
+  await when(() => stores.jobs.running.length === 0);
+  await library.items.remove(other);
+  expect([send.mock.calls.length, sweep.mock.calls.length]).toEqual([1, 0]);
+
+  closeSheet();
+  await Promise.all([sharing, exporting]);
+  await waitFor(() => expect([send.mock.calls.length, sweep.mock.calls.length]).toEqual([2, 1]));
+  stop();
+});
+
+test.each([
+  ['cancelled', 0],
+  ['passed', 1],
+])('files that are ready after the project has relocked need authentication: %s', async (answer, sent) => {
+  await open(1, { locked: true });
+  await library.locks.unlock([selection.projectId], 'Open');
+  ports.deviceLock.answer = answer;
+  const { create } = ports.files;
+  ports.files.create = (file) => create(file).finally(() => library.locks.relock([selection.projectId]));
+  await stores.exports.share(selection);
+  expect(ports.share.sent).toHaveLength(sent);
+  expect(stores.locks.isClosed(selection.projectId)).toBe(true);
+});
+
+test("a ZIP's CSV names no file that was left out, and an empty ZIP is not made", async () => {
+  await open(2);
+  fs.rmSync(stored(items[0].filePath));
+  const [photo, csv] = await readZip((await exported({ withCsv: true })).bytes);
+  expect(readCsv(csv.buffer).map(({ File }) => File)).toEqual(['', photo.name]);
+  fs.rmSync(stored(items[1].filePath));
+  await stores.exports.export(selection, OPTIONS);
+  expect(notice()).toMatch(/^Nothing was exported/);
+  expect(ports.share.sent).toHaveLength(1);
 });
 
 test('an HDR capture leaves with its gain map', async () => {
@@ -84,6 +142,7 @@ test('a drawing is shared as a JPEG under a safe name', async () => {
   await stores.exports.shareDrawing(
     resizedPhoto(items[0].filePath, { width: 30, height: 40 }),
     'Before/after',
+    [],
   );
   expect(lastSent()[0].name).toBe('Before-after.jpg');
   expect(await sharp(lastSent()[0].bytes).metadata()).toMatchObject({ format: 'jpeg', width: 30 });

@@ -59,7 +59,10 @@ function Comparison(pair: Pair) {
   const [view, setView] = useState<'wipe' | 'pair'>('wipe');
   const drawing = pairDrawing(pair, ports.images.measureText);
   const share = () =>
-    exports.shareDrawing(drawing, `${projects.find(pair.after.projectId)?.name ?? ''} before and after`);
+    exports.shareDrawing(drawing, `${projects.find(pair.after.projectId)?.name ?? ''} before and after`, [
+      pair.before.projectId,
+      pair.after.projectId,
+    ]);
   return (
     <Screen>
       <Header exit="Close" title="Before and after" onExit={() => navigator.goBack()}>

@@ -6,13 +6,14 @@ import type { Output } from '../fillSink';
 
 /** Each format's code is loaded when it is first used, to keep it out of the app's start. */
 export async function writeExport(job: ExportJob, options: ExportOptions, output: Output): Promise<void> {
-  const csv = async () => (await import('./itemsCsv')).itemsCsv(job);
   switch (options.format) {
-    case 'csv':
-      return output.write(await csv());
+    case 'csv': {
+      const { itemsCsv } = await import('./itemsCsv');
+      return output.write(itemsCsv(job, () => true));
+    }
     case 'zip': {
       const { writeZip } = await import('./writeZip');
-      return writeZip(job, options.withCsv ? await csv() : null, output);
+      return writeZip(job, options.withCsv, output);
     }
     case 'pdf': {
       const { makeReport } = await import('./report/makeReport');
