@@ -1,7 +1,7 @@
 import type { Point, Size } from './geometry';
 
 /** As in SVG and canvas: x' = a·x + c·y + e, y' = b·x + d·y + f. */
-export type Matrix = readonly [a: number, b: number, c: number, d: number, e: number, f: number];
+type Matrix = readonly [a: number, b: number, c: number, d: number, e: number, f: number];
 
 /** The upright photo at `path`, scaled to this size with its corner at the origin, then transformed. */
 export interface PictureLayer extends Size {
