@@ -107,6 +107,12 @@ describeOn(PHONES, 'Images', (device) => {
     expect(await sharp(device.stored('thumb.jpg')).metadata()).toMatchObject({ width: 90, height: 160 });
   });
 
+  test('a clip is not called unreadable because the decoders were busy for a moment', async () => {
+    await device.files.write('clip.mp4', await clip({ width: 160, height: 90 }));
+    phone.busyDecoders = 1;
+    expect((await device.images.thumbnail('clip.mp4', 'video', 'thumb.jpg')).width).toBe(160);
+  });
+
   test('a clip that does not play is called unreadable', async () => {
     await device.files.write('junk.mp4', bytesOf('no video'));
     await expect(device.images.thumbnail('junk.mp4', 'video', 'thumb.jpg')).rejects.toThrow(

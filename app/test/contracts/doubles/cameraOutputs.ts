@@ -45,6 +45,7 @@ function nitroImage(pixels, rotation = 0) {
       );
     },
     async toEncodedImageDataAsync(_format, quality) {
+      await phone.encoder?.(quality);
       const picture = rotation === 0 ? fromPixels(pixels) : tagged(pixels, rotation);
       return { buffer: new Uint8Array(await picture.jpeg({ quality }).toBuffer()).buffer };
     },

@@ -30,6 +30,7 @@ export const expoImageManipulator = {
           );
           return heldUntil('release', {
             async saveAsync({ format, compress }) {
+              await phone.encoder?.(compress * 100);
               const bytes = await fromPixels(pixels)
                 .toFormat(format, { quality: compress * 100 })
                 .toBuffer();
@@ -51,6 +52,7 @@ export function createVideoPlayer() {
     },
     async generateThumbnailsAsync() {
       if (!loaded) return [];
+      if (phone.busyDecoders-- > 0) throw new Error('Failed to generate thumbnail');
       const source = fileSource(pathOf(loaded));
       const { width, height } = await probeVideo(source).finally(source.close);
       const picture = sharp({ create: { width, height, channels: 3, background: 'grey' } });

@@ -20,7 +20,11 @@ export function interruptCamera(reason) {
   events.emit('interrupted', phone.ios ? reason : 'unknown');
 }
 
-export const resumeCamera = () => events.emit('resumed');
+/** Android ends an interruption when its error has gone, whether or not the camera is open. */
+export function resumeCamera({ running = true } = {}) {
+  phone.running = running;
+  events.emit('resumed');
+}
 
 function cameraDevice(position) {
   const bias = phone.ios ? 8 : 12; // EV on iOS, and steps on Android.

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { callback } from 'react-native-nitro-modules';
 import {
@@ -11,6 +11,7 @@ import {
 import type { Orientation } from '../../../domain/media';
 import type { CameraProblem, CameraSession, PreviewProps } from '../../../ports/Camera';
 import { runCamera } from './runCamera';
+import { useMicrophone } from './useMicrophone';
 
 const UPRIGHT_FRAME = { photo: 3 / 4, video: 9 / 16 };
 
@@ -43,9 +44,8 @@ export function Preview({ setup, ...props }: PreviewProps) {
     onAspectRatio(aspectRatio);
   }, [aspectRatio]);
 
-  // During a call iOS freezes a camera that wants the microphone, but runs a silent one.
-  const [microphoneBusy, setMicrophoneBusy] = useState(false);
-  const audio = setup.audio && !microphoneBusy;
+  const microphone = useMicrophone();
+  const audio = setup.audio && !microphone.isBusy;
   const { facing, mode, hdr, uhd } = setup;
   const onSession = useEffectEvent(props.onSession);
   const onProblem = useEffectEvent(props.onProblem);
@@ -64,13 +64,13 @@ export function Preview({ setup, ...props }: PreviewProps) {
       closed: closer.signal,
       onSession: reportSession,
       onProblem: reportProblem,
-      onMicrophoneBusy: () => setMicrophoneBusy(true),
+      ...microphone.listeners,
     }).catch(() => reportProblem('failed'));
     return () => {
       reportSession(null);
       closer.abort();
     };
-  }, [output, facing, mode, hdr, uhd, audio]);
+  }, [output, facing, mode, hdr, uhd, audio, microphone.listeners]);
 
   return (
     <NativePreviewView

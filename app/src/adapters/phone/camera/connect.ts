@@ -6,11 +6,12 @@ import type {
   PreviewView,
 } from 'react-native-vision-camera';
 import type { CameraSession, CameraSetup } from '../../../ports/Camera';
+import { writing } from '../files/writing';
 import { abilitiesOf } from './abilities';
 import { createVideoOutput, startClip } from './clips';
 import { createControls } from './controls';
 import type { FoundCamera } from './findCamera';
-import { createPhotoOutput, takeUltraHdr, takeUpright } from './photos';
+import { createPhotoOutput, storeUltraHdr, storeUpright } from './photos';
 
 /** What the mounted preview lends to a running camera. */
 export interface Viewfinder {
@@ -19,11 +20,19 @@ export interface Viewfinder {
   held: () => CameraOrientation;
 }
 
+export interface Connection {
+  setup: CameraSetup;
+  viewfinder: Viewfinder;
+  /** The camera must stay on until `delivered` settles, but not while the shot is stored. */
+  onShot: (delivered: Promise<unknown>) => void;
+  onSilentClip: (over: Promise<unknown>) => void;
+}
+
 /** Connects a camera to the viewfinder, and to the one output that its mode needs. */
 export async function connect(
   native: NativeSession,
   camera: FoundCamera,
-  { setup, viewfinder }: { setup: CameraSetup; viewfinder: Viewfinder },
+  { setup, viewfinder, onShot, onSilentClip }: Connection,
 ): Promise<CameraSession> {
   const { device } = camera;
   const output = setup.mode === 'photo' ? createPhotoOutput(setup.hdr) : createVideoOutput(setup);
@@ -56,6 +65,12 @@ export async function connect(
   // An iPhone's camera remembers a manual exposure from one session to the next.
   if (device.supportsExposureLocking) await controller.resetFocus();
 
+  function expose<Shot>(capture: () => Promise<Shot>) {
+    const delivered = writing(capture);
+    onShot(delivered);
+    return delivered;
+  }
+
   return {
     abilities: abilitiesOf(camera, controller),
     ...createControls(controller, viewfinder.view),
@@ -63,14 +78,19 @@ export async function connect(
     async takePhoto(request) {
       if (!('capturePhoto' in output)) throw new Error('The camera is set up for video');
       output.outputOrientation = viewfinder.held();
-      const size = await (isUltraHdr ? takeUltraHdr : takeUpright)(output, request);
+      const settings = { flashMode: request.flash };
+      const size = isUltraHdr
+        ? await storeUltraHdr(await expose(() => output.capturePhotoToFile(settings, {})), request)
+        : await storeUpright(await expose(() => output.capturePhoto(settings, {})), request);
       return { ...size, hdr: Platform.OS === 'ios' ? setup.hdr : isUltraHdr };
     },
 
     async startRecording(request) {
       if (!('createRecorder' in output)) throw new Error('The camera is set up for photos');
       output.outputOrientation = viewfinder.held();
-      return { ...(await startClip(output, request)), hasAudio: setup.audio };
+      const starting = startClip(output, request);
+      if (!setup.audio) onSilentClip(Promise.allSettled([starting.then(({ finished }) => finished)]));
+      return { ...(await starting), hasAudio: setup.audio };
     },
   };
 }

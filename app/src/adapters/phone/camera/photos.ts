@@ -6,6 +6,7 @@ import {
   VisionCamera,
   type CameraPhotoOutput,
   type Photo,
+  type PhotoFile,
 } from 'react-native-vision-camera';
 import type { Size } from '../../../domain/geometry';
 import { PHOTO_QUALITY, THUMBNAIL_QUALITY, thumbnailSize } from '../../../domain/media';
@@ -14,8 +15,8 @@ import type { PhotoRequest } from '../../../ports/Camera';
 import { fileAt, fileAtPlainPath } from '../files/locations';
 import { moveTo, remove } from '../files/nativeFiles';
 import { phoneFiles } from '../files/phoneFiles';
-import { writing } from '../files/writing';
 import { phoneImages } from '../images/phoneImages';
+import { pictureSize } from '../images/systemCodec';
 
 // A shot waits as a small JPEG and takes 100 MB once decoded, so memory stays flat through a burst.
 const oneAtATime = pLimit(1);
@@ -31,21 +32,23 @@ export function createPhotoOutput(hdr: boolean): CameraPhotoOutput {
   });
 }
 
-export async function takeUpright(output: CameraPhotoOutput, request: PhotoRequest): Promise<Size> {
-  const photo = await output.capturePhoto({ flashMode: request.flash }, {});
-  return oneAtATime(() => storeUpright(photo, request));
+export function storeUpright(photo: Photo, request: PhotoRequest): Promise<Size> {
+  return oneAtATime(encodeUpright, photo, request);
 }
 
 /** Encoding it again would lose the gain map, so the camera's file is kept, with its own EXIF. */
-export async function takeUltraHdr(output: CameraPhotoOutput, request: PhotoRequest): Promise<Size> {
-  const { filePath } = await writing(() => output.capturePhotoToFile({ flashMode: request.flash }, {}));
-  await moveTo(fileAtPlainPath(filePath), fileAt(request.filePath)).finally(() =>
-    remove(fileAtPlainPath(filePath)),
+export async function storeUltraHdr(shot: PhotoFile, { filePath, thumbPath }: PhotoRequest): Promise<Size> {
+  await moveTo(fileAtPlainPath(shot.filePath), fileAt(filePath)).finally(() =>
+    remove(fileAtPlainPath(shot.filePath)),
   );
-  return oneAtATime(() => phoneImages.thumbnail(request.filePath, 'photo', request.thumbPath));
+  await oneAtATime(() => phoneImages.thumbnail(filePath, 'photo', thumbPath)).catch(forgo(thumbPath));
+  return pictureSize(fileAt(filePath).uri);
 }
 
-async function storeUpright(photo: Photo, { filePath, thumbPath, capturedAt }: PhotoRequest): Promise<Size> {
+/** A thumbnail is not worth losing the photo for. The library makes a missing one when it is wanted. */
+const forgo = (thumbPath: string) => () => phoneFiles.remove(thumbPath);
+
+async function encodeUpright(photo: Photo, { filePath, thumbPath, capturedAt }: PhotoRequest): Promise<Size> {
   // All are freed together, because on Android a resized image may share the pixels of its source.
   const held: (Photo | Image)[] = [photo];
 
@@ -61,7 +64,9 @@ async function storeUpright(photo: Photo, { filePath, thumbPath, capturedAt }: P
     held.push(image);
     const size = { width: image.width, height: image.height };
     await phoneFiles.write(filePath, withCaptureTime(await encode(image, size, PHOTO_QUALITY), capturedAt));
-    await phoneFiles.write(thumbPath, await encode(image, thumbnailSize(size), THUMBNAIL_QUALITY));
+    await encode(image, thumbnailSize(size), THUMBNAIL_QUALITY)
+      .then((bytes) => phoneFiles.write(thumbPath, bytes))
+      .catch(forgo(thumbPath));
     return size;
   } finally {
     for (const native of held) native.dispose();

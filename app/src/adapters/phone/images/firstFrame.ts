@@ -1,19 +1,27 @@
 import { createVideoPlayer, type VideoThumbnail } from 'expo-video';
 import { unreadable } from './systemCodec';
 
-const ATTEMPTS = 100;
-const PAUSE_MS = 20;
+const LOOKS = 100;
+const LOADING_PAUSE_MS = 20;
+const DECODER_PAUSE_MS = 500;
+
+const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** Upright and at full size. The caller releases it. */
-export async function firstFrame(uri: string): Promise<VideoThumbnail> {
+export function firstFrame(uri: string): Promise<VideoThumbnail> {
+  // Having no decoder free, as just after a recording, looks the same as a damaged clip.
+  return fromNewPlayer(uri).catch(() => pause(DECODER_PAUSE_MS).then(() => fromNewPlayer(uri)));
+}
+
+async function fromNewPlayer(uri: string): Promise<VideoThumbnail> {
   const player = createVideoPlayer(null);
   try {
     await player.replaceAsync(uri).catch(unreadable);
     // On iOS the clip reaches the player a moment later, and until then there are no frames.
-    for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
+    for (let look = 0; look < LOOKS; look++) {
       const [frame] = await player.generateThumbnailsAsync([0]).catch(unreadable);
       if (frame) return frame;
-      await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+      await pause(LOADING_PAUSE_MS);
     }
     // This says nothing about the clip, and one that is called unreadable is not kept.
     throw new Error('The player never loaded the clip');

@@ -1,7 +1,6 @@
 import { SaveFormat } from 'expo-image-manipulator';
 import type { VideoThumbnail } from 'expo-video';
 import pLimit from 'p-limit';
-import { Image } from 'react-native';
 import { resizedPhoto } from '../../../domain/drawing';
 import type { Size } from '../../../domain/geometry';
 import { THUMBNAIL_QUALITY, thumbnailSize } from '../../../domain/media';
@@ -10,7 +9,7 @@ import { fileAt } from '../files/locations';
 import { phoneFiles } from '../files/phoneFiles';
 import { firstFrame } from './firstFrame';
 import type * as Painter from './skiaPainter';
-import { mayBeTransparent, transcode, unreadable } from './systemCodec';
+import { mayBeTransparent, pictureSize, transcode } from './systemCodec';
 
 // Importing Skia starts it, which no launch should wait for, and `measureText` cannot await `import()`.
 declare const require: (path: './skiaPainter') => typeof Painter;
@@ -33,9 +32,7 @@ async function writeThumbnail(source: string | VideoThumbnail, size: Size, targe
 
 async function photoThumbnail(path: string, target: string): Promise<Size> {
   const { uri } = fileAt(path);
-  const size = await Image.getSize(uri).catch(unreadable);
-  // iOS gives no error for a file that is no picture, only a size of nothing.
-  if (size.width === 0) unreadable(size);
+  const size = await pictureSize(uri);
   if (!mayBeTransparent(path)) return writeThumbnail(uri, size, target);
   // Android's encoder would put it on black.
   await phoneImages.paint(resizedPhoto(path, thumbnailSize(size)), {

@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, type SaveOptions } from 'expo-image-manipulator';
 import type { VideoThumbnail } from 'expo-video';
+import { Image } from 'react-native';
 import { UnreadableMediaError } from '../../../domain/errors';
 import type { Size } from '../../../domain/geometry';
 import { remove } from '../files/nativeFiles';
@@ -10,6 +11,12 @@ export const mayBeTransparent = (path: string) => /\.(png|webp)$/.test(path);
 
 export function unreadable(cause: unknown): never {
   throw new UnreadableMediaError({ cause });
+}
+
+export async function pictureSize(uri: string): Promise<Size> {
+  const size = await Image.getSize(uri).catch(unreadable);
+  // iOS gives no error for a file that is no picture, only a size of nothing.
+  return size.width === 0 ? unreadable(size) : size;
 }
 
 /**
