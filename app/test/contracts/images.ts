@@ -130,6 +130,13 @@ describeOn(PHONES, 'Images', (device) => {
     expect(device.images.measureText({ ...text, text: `${text.text} ` })).toBeGreaterThan(width);
   });
 
+  test('a drawing that cannot be encoded fails, and leaves no empty file', async () => {
+    phone.skiaCannotEncode = true;
+    const painting = device.images.paint({ ...PORTRAIT, layers: [] }, { path: 'out.jpg', quality: 0.9 });
+    await expect(painting).rejects.toThrow('could not encode');
+    expect(await device.files.size('out.jpg')).toBeNull();
+  });
+
   test('a full disk is not mistaken for a damaged photo', async () => {
     await device.files.write('photo.jpg', await oriented(1));
     phone.freeBytes = 0;

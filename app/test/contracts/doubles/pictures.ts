@@ -73,6 +73,12 @@ export async function loadCanvasKit() {
 export function skiaOnCanvasKit() {
   const skia = require('@shopify/react-native-skia/lib/commonjs/skia/types');
   const Skia = require('@shopify/react-native-skia/lib/commonjs/skia/web').JsiSkApi(canvasKit);
+  // Where this build throws, the native one gives null.
+  const { prototype } = require('@shopify/react-native-skia/lib/commonjs/skia/web/JsiSkImage').JsiSkImage;
+  const { encodeToBytes } = prototype;
+  prototype.encodeToBytes = function (...encoding) {
+    return phone.skiaCannotEncode ? null : encodeToBytes.apply(this, encoding);
+  };
   const fonts = Skia.TypefaceFontProvider.Make();
   for (const weight of ['400Regular', '700Bold']) {
     const bytes = fs.readFileSync(

@@ -32,7 +32,9 @@ export async function paintJpeg(drawing: Drawing, quality: number): Promise<Uint
   try {
     if (!surface) throw new Error(`Skia gave no ${drawing.width}x${drawing.height} surface`);
     const percent = Math.round(quality * 100);
-    return new Uint8Array(await runOnRuntimeAsync(paintingThread, rasterise, picture, surface, percent));
+    const jpeg = await runOnRuntimeAsync(paintingThread, rasterise, picture, surface, percent);
+    if (!jpeg) throw new Error('Skia could not encode the drawing');
+    return new Uint8Array(jpeg);
   } finally {
     picture.dispose();
     surface?.dispose();
@@ -47,7 +49,8 @@ export function measureText(lettering: Lettering): number {
   return width;
 }
 
-function rasterise(picture: SkPicture, surface: SkSurface, qualityPercent: number): Uint8Array {
+/** Null if the encoder fails, though Skia's types do not say so. */
+function rasterise(picture: SkPicture, surface: SkSurface, qualityPercent: number): Uint8Array | null {
   'worklet';
   surface.getCanvas().drawPicture(picture);
   const pixels = surface.makeImageSnapshot();
