@@ -112,7 +112,7 @@ test('a confirmation that times out offers a retry, and the next start finishes 
   await signUp(app);
   await expect.poll(() => confirmations).toHaveLength(1);
   await page.clock.fastForward(20_000);
-  await expect(app.text(/taking too long.*won't be charged again/)).toBeVisible();
+  await expect(app.text(/taking too long.*won't be charged twice/)).toBeVisible();
   await app.press('Try again');
   await expect.poll(() => confirmations).toHaveLength(2);
 

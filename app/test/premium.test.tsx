@@ -153,7 +153,7 @@ test('stopped between paying and confirming, the next start finishes it with one
   const ports = await openUpgrade({ seed: signIn });
   ports.purchaseApi.confirm.mockRejectedValueOnce(new UserError('Too slow.')).mockImplementationOnce(never);
   await press('Buy');
-  await screen.findByText(/^Too slow\. Your payment went through/);
+  await screen.findByText(/^Too slow\. You won't be charged twice/);
   await press('Try again');
   await waitFor(() => expect(ports.purchaseApi.confirm).toHaveBeenCalledTimes(2));
   expect(ports.payments.charges).toMatchObject([{ finished: false }]);

@@ -4,17 +4,15 @@ import * as v from 'valibot';
 
 /** A text setting that `read` turns into its value, or throws on. */
 function parsed<T>(expected: string, read: (text: string) => T) {
-  return v.pipe(
-    v.string(),
-    v.rawTransform<string, T>(({ dataset, addIssue, NEVER }) => {
-      try {
-        return read(dataset.value);
-      } catch {
-        addIssue({ message: `must be ${expected}` });
-        return NEVER;
-      }
-    }),
-  );
+  function isReadable(text: string) {
+    try {
+      read(text);
+      return true;
+    } catch {
+      return false;
+    }
+  }
+  return v.pipe(v.string(), v.check(isReadable, `must be ${expected}`), v.transform(read));
 }
 
 const wholeNumber = (max: number) =>

@@ -112,12 +112,15 @@ test('one client is throttled across emails, whatever it claims to be forwarded 
 test('deleting an account takes its password, and leaves no row of it', async () => {
   const user = await signUp();
   await ledger.openOrder(user.uid);
+  await askCode(user.email);
   assertRefused(await user.remove('not my password'), 401, 'wrong_password');
   assertRefused(await user.remove(''), 400, 'invalid');
   assert.equal((await user.remove()).status, 200);
   assertRefused(await call(routes.entitlement, user), 401, 'signed_out');
-  for (const table of ['user', 'session', 'account', 'order'])
-    assert.ok(!JSON.stringify(await db.selectFrom(table).selectAll().execute()).includes(user.uid), table);
+  for (const { name } of await db.introspection.getTables()) {
+    const rows = JSON.stringify(await db.selectFrom(name).selectAll().execute());
+    assert.ok(!rows.includes(user.uid) && !rows.includes(user.email), name);
+  }
 });
 
 test('a stored session names no device, and its token is useless as stored', async () => {

@@ -12,7 +12,7 @@ export const createAuth = (pool: pg.Pool, secret: string) =>
   betterAuth({
     database: pool,
     secret,
-    advanced: { database: { generateId: 'uuid' }, ipAddress: { disableIpTracking: true } },
+    advanced: { database: { generateId: 'uuid', joins: true }, ipAddress: { disableIpTracking: true } },
     telemetry: { enabled: false },
     // Its lines can hold email addresses. Its failures reach our own log as exceptions.
     logger: { disabled: true },
@@ -23,6 +23,8 @@ export const createAuth = (pool: pg.Pool, secret: string) =>
       revokeSessionsOnPasswordReset: true,
     },
     user: { deleteUser: { enabled: true } },
+    // A reset code's row can outlive its account, so it must not hold the address.
+    verification: { storeIdentifier: 'hashed' },
     // Far longer than the 30 days for which Premium works offline. Use renews it.
     session: { expiresIn: 365 * DAY_SEC },
     plugins: [

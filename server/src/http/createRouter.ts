@@ -23,7 +23,7 @@ export function idIn(context: Context): string {
 }
 
 async function bodyIn(context: Context, schema: v.GenericSchema) {
-  const json = await context.req.json<unknown>().catch(() => {
+  const json = await context.req.json().catch(() => {
     throw new Refusal('invalid', 'The body must be JSON.');
   });
   const result = v.safeParse(schema, json, { abortEarly: true });

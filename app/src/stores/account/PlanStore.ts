@@ -16,6 +16,13 @@ import type { AccountStore } from './AccountStore';
 
 const REVIEW_EVERY_MS = 60 * 60 * 1000;
 
+const ENDED = { plan: 'free', message: 'Premium has ended. Your projects are all still here.' } as const;
+const COMPLETED = { plan: 'premium', message: 'Your purchase is complete.' } as const;
+const LAPSED = {
+  plan: 'free',
+  message: `Premium couldn't be checked for ${GRACE_DAYS} days. Restore it in Settings.`,
+} as const;
+
 /** The user did not ask for this work, and the next review tries it again. */
 function tryLater(failure: unknown) {
   if (!(failure instanceof UserError)) console.warn(failure);
@@ -80,32 +87,32 @@ export class PlanStore {
 
   private async review(arrival: Payment | null) {
     const { current, isOnline } = this.account;
-    const wasPremium = this.isPremium;
     if (current && isOnline) {
-      if (isCheckDue(this.upToNow, current.uid)) await this.check().catch(tryLater);
-      await this.finishPayment(arrival).catch(tryLater);
-      if (wasPremium && !this.isPremium && this.account.current)
-        this.app.notices.info('Premium has ended for this account. Your projects are all still here.');
+      if (isCheckDue(this.upToNow, current.uid)) await this.inBackground(() => this.check(), ENDED);
+      await this.inBackground(() => this.finishPayment(arrival), COMPLETED);
     }
-    await this.countGrace().catch(tryLater);
+    await this.inBackground(() => this.countGrace(), LAPSED);
+  }
+
+  /** Tells the user only if the plan turns into the one that the news is about. */
+  private async inBackground(work: () => Promise<void>, news: { plan: Verdict['plan']; message: string }) {
+    const before = this.stored.get().plan;
+    await work().catch(tryLater);
+    if (before !== news.plan && this.stored.get().plan === news.plan) this.app.notices.info(news.message);
   }
 
   /** For a payment that was cut short, or that cleared later. */
   private async finishPayment(arrival: Payment | null) {
     const payment = arrival ?? (await this.app.ports.payments?.held());
-    const wasPremium = this.isPremium;
-    if (!payment || (payment.finished && wasPremium)) return;
-    await this.redeem(payment);
-    if (!wasPremium && this.isPremium) this.app.notices.info('Your purchase is complete.');
+    if (payment && !(payment.finished && this.isPremium)) await this.redeem(payment);
   }
 
   private async countGrace() {
     if (!this.isPremium) return;
-    const { entitlement } = this.app.library;
     const { unverifiedMs, countedAt } = this.upToNow;
-    if (!hasLapsed(this.upToNow)) return entitlement.update({ unverifiedMs, countedAt });
-    await entitlement.update(FREE_ENTITLEMENT);
-    this.app.notices.info(`Premium couldn't be checked for ${GRACE_DAYS} days. Restore it in Settings.`);
+    await this.app.library.entitlement.update(
+      hasLapsed(this.upToNow) ? FREE_ENTITLEMENT : { unverifiedMs, countedAt },
+    );
   }
 
   private get upToNow() {

@@ -23,7 +23,7 @@ const UNPAID = {
   pending: { kind: 'waiting', message: 'Your payment is pending. Premium starts as soon as it clears.' },
 } as const;
 
-const PAID_ALREADY = "Your payment went through, and you won't be charged again.";
+const PAID_ALREADY = "You won't be charged twice.";
 
 /** Buying and restoring, one at a time. */
 export class PurchaseStore {
