@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { firstValueFrom } from 'rxjs';
 import { UserError } from '../src/domain/errors';
+import { RefusedPaymentError } from '../src/domain/RefusedPaymentError';
 import { PLAIN_CAMERA } from './standIns/camera';
 import { FREE, PREMIUM } from './standIns/services';
 import { enterPhase, find, launch, press, quit, type, withLibrary } from './support/launch';
@@ -170,6 +171,22 @@ test('an account that has bought elsewhere is not charged again', async () => {
   await press('Buy');
   await screen.findByText('Premium active');
   expect(ports.payments.charges).toEqual([]);
+});
+
+test("another account's payment is offered once in the background, and Restore says why it fails", async () => {
+  const ports = testPorts();
+  await ports.payments.pay();
+  ports.purchaseApi.confirm.mockRejectedValue(new RefusedPaymentError('It belongs to another account.'));
+  await openUpgrade({ ports, seed: signIn });
+  await enterPhase(ports, 'background', 'active');
+  await press('Restore');
+  await screen.findByText('It belongs to another account.');
+  expect(screen.queryByText('Try again')).toBeNull();
+  expect(ports.purchaseApi.confirm).toHaveBeenCalledTimes(2);
+
+  ports.purchaseApi.confirm.mockResolvedValue(PREMIUM);
+  await press('Restore');
+  await screen.findByText('Premium active');
 });
 
 test('a slow check neither undoes a purchase nor outlives a sign-out', async () => {

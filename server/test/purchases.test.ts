@@ -125,6 +125,17 @@ describe('App Store', () => {
     assert.equal(await user.plan(), 'premium');
   });
 
+  test('a newer proof makes up for a missed refund or reversal', async () => {
+    const user = await signUp();
+    const bought = transaction();
+    const first = await apple.confirmation(bought);
+    await user.confirm(first);
+    await user.confirm(await apple.confirmation({ ...bought, revocationDate: Date.now() }));
+    assertRefused(await user.confirm(first), 402, 'payment_refunded');
+    assert.equal(await user.plan(), 'free');
+    assert.deepEqual((await user.confirm(await apple.confirmation(bought))).body, PREMIUM);
+  });
+
   test('a refund that comes before the confirmation still counts, and a new purchase works', async () => {
     const user = await signUp();
     const bought = transaction();

@@ -5,7 +5,7 @@ import type { Confirmation } from './PaymentService';
 export interface PurchaseApi {
   /** Gives the same order's id until it is paid. Refused if the server cannot check that store. */
   openOrder(token: string, store: string): Promise<string>;
-  /** Safe to repeat. */
+  /** Safe to repeat. Rejects with `RefusedPaymentError` if this payment cannot unlock this account. */
   confirm(token: string, orderId: string, confirmation: Confirmation): Promise<Verdict>;
   entitlement(token: string): Promise<Verdict>;
 }

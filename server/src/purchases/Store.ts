@@ -5,6 +5,8 @@ export interface Payment {
   purchasedAt: Date;
   /** The order that was named when paying. A redeemed code has none. */
   orderId?: string;
+  /** For a proof that says, with a date, whether it has been refunded. */
+  report?: RefundReport;
   /** Tells the store that the purchase has been delivered. */
   acknowledge?: () => Promise<void>;
 }

@@ -35,6 +35,7 @@ export function mountPurchases(on: Router, { ledger, stores, throttle, log }: Pa
     await throttle.count('order', uid);
     const { orderId } = await ledger.order(uid, id);
     const payment = await storeNamed(body.store).verify(body.proof);
+    if (payment.report) await ledger.recordRefund(body.store, payment.report);
     await ledger.grant(uid, orderId, body.store, payment);
     // The app acknowledges too, and confirms again at its next start if neither got through.
     await payment.acknowledge?.().catch((err: unknown) => log.warn({ err, orderId }, 'not acknowledged'));

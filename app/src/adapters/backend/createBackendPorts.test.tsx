@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking, View } from 'react-native';
 import { UserError } from '../../domain/errors';
+import { RefusedPaymentError } from '../../domain/RefusedPaymentError';
 import { createBackendPorts } from './createBackendPorts';
 
 const SESSION = { uid: 'u1', email: 'pat@example.com', token: 'signed.token' };
@@ -39,6 +40,15 @@ test('a session that our server has ended is dropped, and no other', async () =>
   expect(await auth.getToken()).toBe(SESSION.token);
   await expect(purchaseApi.entitlement(SESSION.token)).rejects.toThrow('You are signed out.');
   expect(await auth.getToken()).toBeNull();
+});
+
+test('a verdict on a payment is told from an outage', async () => {
+  const confirm = () =>
+    backend().purchaseApi.confirm('token', AD.id, { store: 'app-store', proof: 'signed' });
+  answer(409, { code: 'purchase_taken', message: 'Taken.' });
+  await expect(confirm()).rejects.toBeInstanceOf(RefusedPaymentError);
+  answer(503, { code: 'unavailable', message: 'Later.' });
+  await expect(confirm()).rejects.not.toBeInstanceOf(RefusedPaymentError);
 });
 
 test('a damaged session is none, and signing out needs no server', async () => {

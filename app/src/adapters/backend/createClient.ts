@@ -1,8 +1,10 @@
 import { pathWithId, refusalSchema, type Reply, type Route } from '@photo-organizer/api';
 import * as v from 'valibot';
 import { UserError } from '../../domain/errors';
+import { RefusedPaymentError } from '../../domain/RefusedPaymentError';
 
 const TIMEOUT_MS = 20_000;
+const PAYMENT_VERDICTS = ['payment_invalid', 'payment_refunded', 'purchase_taken'];
 
 // 10.0.2.2 is the computer, as Android's emulator sees it.
 const LOCAL_HOSTS = ['localhost', '127.0.0.1', '[::1]', '10.0.2.2'];
@@ -64,8 +66,9 @@ export function createClient(address: string, onSignedOut: (token?: string) => P
     const refusal = read(refusalSchema, text);
     // Such as a captive portal's page, or a proxy's.
     if (!refusal.success) throw new UserError("The server's answer couldn't be read. Try again.");
-    if (refusal.output.code === 'signed_out') await onSignedOut(token);
-    throw new UserError(refusal.output.message);
+    const { code, message } = refusal.output;
+    if (code === 'signed_out') await onSignedOut(token);
+    throw PAYMENT_VERDICTS.includes(code) ? new RefusedPaymentError(message) : new UserError(message);
   }
 
   return { call, urlOf, unavailable };

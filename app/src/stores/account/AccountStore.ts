@@ -28,6 +28,8 @@ export class AccountStore {
   }
 
   async signOut() {
+    // Also first, so that an app stopped halfway is not left with Premium and no account.
+    await this.app.library.entitlement.update(FREE_ENTITLEMENT);
     await this.app.ports.auth.signOut();
     await this.returnToFree('Signed out');
   }

@@ -9,6 +9,7 @@ import {
   type Verdict,
 } from '../../domain/entitlement';
 import { UserError } from '../../domain/errors';
+import { RefusedPaymentError } from '../../domain/RefusedPaymentError';
 import type { Payment } from '../../ports/PaymentService';
 import type { Core } from '../createStores';
 import { mirror } from '../mirror';
@@ -32,6 +33,8 @@ function tryLater(failure: unknown) {
 export class PlanStore {
   private stored;
   private confirmedCount = 0;
+  /** The account that the device's payment was refused for, as when another account bought it. */
+  private refusedFor: string | null = null;
 
   constructor(
     private app: Core,
@@ -89,7 +92,7 @@ export class PlanStore {
     const { current, isOnline } = this.account;
     if (current && isOnline) {
       if (isCheckDue(this.upToNow, current.uid)) await this.inBackground(() => this.check(), ENDED);
-      await this.inBackground(() => this.finishPayment(arrival), COMPLETED);
+      await this.inBackground(() => this.finishPayment(current.uid, arrival), COMPLETED);
     }
     await this.inBackground(() => this.countGrace(), LAPSED);
   }
@@ -102,9 +105,14 @@ export class PlanStore {
   }
 
   /** For a payment that was cut short, or that cleared later. */
-  private async finishPayment(arrival: Payment | null) {
+  private async finishPayment(uid: string, arrival: Payment | null) {
+    if (!arrival && this.refusedFor === uid) return;
     const payment = arrival ?? (await this.app.ports.payments?.held());
-    if (payment && !(payment.finished && this.isPremium)) await this.redeem(payment);
+    if (!payment || (payment.finished && this.isPremium)) return;
+    await this.redeem(payment).catch((failure: unknown) => {
+      if (!(failure instanceof RefusedPaymentError)) throw failure;
+      this.refusedFor = uid;
+    });
   }
 
   private async countGrace() {

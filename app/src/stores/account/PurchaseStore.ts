@@ -1,4 +1,5 @@
 import { makeObservable, observableRef, runInAction } from 'mobx';
+import { RefusedPaymentError } from '../../domain/RefusedPaymentError';
 import type { PaymentService } from '../../ports/PaymentService';
 import type { Core } from '../createStores';
 import type { AccountStore } from './AccountStore';
@@ -43,7 +44,10 @@ export class PurchaseStore {
     runInAction(() => Object.assign(this, { running: errand, setback: null }));
     const { payments } = this.app.ports;
     const ending = await (errand === 'buy' && payments ? this.buy(payments) : this.restore(payments)).catch(
-      (failure: unknown): Ending => ({ kind: 'failed', message: messageOf(failure) }),
+      (failure: unknown): Ending => ({
+        kind: failure instanceof RefusedPaymentError ? 'refused' : 'failed',
+        message: messageOf(failure),
+      }),
     );
     runInAction(() => Object.assign(this, { running: null, setback: ending && { ...ending, errand } }));
   }
@@ -62,7 +66,7 @@ export class PurchaseStore {
       await this.plan.redeem(payment, orderId);
       return null;
     } catch (failure) {
-      if (payment.finished) throw failure;
+      if (failure instanceof RefusedPaymentError) throw failure;
       return { kind: 'failed', message: `${messageOf(failure)} ${PAID_ALREADY}` };
     }
   }

@@ -1,7 +1,7 @@
 import { PREMIUM_PRODUCT_ID } from '@photo-organizer/api';
 import type { X509Certificate } from 'node:crypto';
 import * as v from 'valibot';
-import { invalidPayment, refundedPayment } from '../refusals';
+import { invalidPayment } from '../refusals';
 import type { Store } from '../Store';
 import { readSigned } from './readSigned';
 
@@ -12,6 +12,7 @@ const transactionSchema = v.object({
   environment: v.picklist(['Production', 'Sandbox']),
   originalTransactionId: v.string(),
   originalPurchaseDate: v.number(),
+  signedDate: v.number(),
   appAccountToken: v.optional(v.string()),
   revocationDate: v.optional(v.number()),
 });
@@ -50,8 +51,11 @@ export function createAppStore(bundleId: string, root: X509Certificate): Store {
     async verify(proof) {
       const transaction = await read(transactionSchema, proof);
       if (!isPremium(transaction)) throw invalidPayment(new Error('It is for another app or product'));
-      if (transaction.revocationDate !== undefined) throw refundedPayment();
-      return { ...purchaseOf(transaction), orderId: transaction.appAccountToken };
+      const purchase = purchaseOf(transaction);
+      const refunded = transaction.revocationDate !== undefined;
+      // This makes up for a notification that never arrived.
+      const report = { ...purchase, refunded, reportedAt: new Date(transaction.signedDate) };
+      return { ...purchase, orderId: transaction.appAccountToken, report };
     },
 
     async readNotification(signed) {
