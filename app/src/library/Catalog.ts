@@ -17,6 +17,7 @@ export class Catalog {
   readonly summaries$ = new BehaviorSubject<ProjectSummary[]>([]);
   readonly bytesUsed$ = new BehaviorSubject(0);
   readonly itemsChanged$ = new Subject<void>();
+  unreadableBytes: ReadonlyMap<string, number> = new Map();
   /** Deleted projects stay here, marked, so that a late capture still knows its lock. */
   private rows = new Map<string, RxDocumentData<Project>>();
   private totals = new Map<string, ProjectTotals | undefined>();
@@ -80,6 +81,11 @@ export class Catalog {
     return this.rows.get(id)?.locked;
   }
 
+  countUnreadable(bytesByProject: ReadonlyMap<string, number>) {
+    this.unreadableBytes = bytesByProject;
+    this.publishBytes();
+  }
+
   /** Runs a change of rows and files while no other runs. It must not wait for another change. */
   change<T>(task: () => Promise<T>): Promise<T> {
     if (this.signal.aborted) return Promise.reject(new Error('The library is closed'));
@@ -117,7 +123,14 @@ export class Catalog {
     }
     this.staleSummaries.clear();
     this.summaries$.next([...this.summaries.values()]);
-    this.bytesUsed$.next([...this.totals.values()].reduce((sum, totals) => sum + (totals?.bytes ?? 0), 0));
+    this.publishBytes();
+  }
+
+  private publishBytes() {
+    const ofItems = Array.from(this.totals.values(), (totals) => totals?.bytes ?? 0);
+    this.bytesUsed$.next(
+      [...ofItems, ...this.unreadableBytes.values()].reduce((sum, bytes) => sum + bytes, 0),
+    );
   }
 
   private summarise(row: RxDocumentData<Project>): ProjectSummary {

@@ -34,6 +34,8 @@ const GUARDED = {
   'items.url': () => [photo, 'thumbnail'],
   'items.annotate': () => [photo.id, { note: '' }],
   'items.saveEdit': () => [photo.id, null],
+  'items.editor': () => [secret.id],
+  'library.removeUnreadable': () => [[secret.id]],
   'intake.findBySize': () => [secret.id],
   'projects.update': () => [secret.id, { name: 'Renamed' }],
   'items.move': () => [selectionOf(secret), open.id],
@@ -46,7 +48,7 @@ const GUARDED = {
 const FREE = [
   ...['items.search', 'items.countAddedSince', 'projects.create', 'projects.markUsed', 'projects.merge'],
   ...['intake.stage', 'intake.inspect', 'intake.add', 'intake.discard', 'intake.known'],
-  ...['library.check', 'library.withScratch', 'library.close'],
+  ...['library.check', 'library.unreadableBytes', 'library.withScratch', 'library.close'],
 ];
 
 function methods() {
@@ -113,6 +115,20 @@ test('a project that is unlocked and locked again is closed', async () => {
   await library.projects.update(secret.id, { locked: false });
   await library.projects.update(secret.id, { locked: true });
   await expect(library.projects.update(secret.id, { locked: false })).rejects.toThrow(LockedError);
+});
+
+test('work that was authorised finishes after the project locks again', async () => {
+  await unlock();
+  const save = library.items.editor(secret.id);
+  library.locks.relock([secret.id]);
+  await save(photo.id, null);
+  await expect(library.items.editor(open.id)(photo.id, null)).rejects.toThrow(LockedError);
+
+  await unlock();
+  const deleted = library.deleteAll();
+  library.locks.relock([secret.id]);
+  await deleted;
+  expect(app.files()).toEqual([]);
 });
 
 test('a read that is under way when the project locks gives nothing', async () => {

@@ -22,15 +22,18 @@ export interface Library {
   locks: Locks;
   settings: Kept<Settings>;
   entitlement: Kept<Entitlement>;
-  /** Originals, edited copies and thumbnails. */
+  /** Originals, edited copies, thumbnails and unreadable captures. */
   bytesUsed$: Observable<number>;
   /** Resolves when start-up has finished what was cut short, with what the user should be told. */
   recovered: Promise<string[]>;
   /** Compares every row with its file and mends what it can. Returns its findings in plain words. */
   check(work: Work): Promise<string[]>;
+  /** By project, the bytes of the captures that a crash left unreadable. They are kept until the user says. */
+  unreadableBytes(): ReadonlyMap<string, number>;
+  removeUnreadable(projectIds: readonly string[]): Promise<void>;
   /** Lends a folder of `Files`, which is removed afterwards or at the next start. */
   withScratch<T>(use: (folder: string) => Promise<T>): Promise<T>;
-  /** Projects, media and settings. The entitlement stays. */
+  /** Projects, media and settings. The entitlement stays. Locks are checked at the call. */
   deleteAll(work?: Work): Promise<void>;
   close(): Promise<void>;
 }
@@ -48,6 +51,7 @@ export interface Projects {
   markUsed(id: string): Promise<void>;
   /** For restore. Adds it under a free name, or locks the one with its id if this one is locked. */
   merge(project: Project): Promise<void>;
+  /** The lock is checked at the call. If the project gains items after that, it stays and this throws. */
   remove(id: string, work?: Work): Promise<void>;
 }
 
@@ -72,7 +76,9 @@ export interface Items {
   url(item: MediaItem, file: 'thumbnail' | 'shown' | 'original'): Promise<FileUrl | null>;
   annotate(id: string, details: Partial<Pick<MediaItem, 'note' | 'amount' | 'filedAt'>>): Promise<void>;
   /** Paints the edited copy and its thumbnail, both under new paths. Null returns to the original. */
-  saveEdit(id: string, change: { edit: Edit; drawing: Drawing } | null): Promise<void>;
+  saveEdit: (id: string, change: { edit: Edit; drawing: Drawing } | null) => Promise<void>;
+  /** `saveEdit` for many of a project's items. The lock is checked at the outer call. */
+  editor(projectId: string): Items['saveEdit'];
   move(selection: Selection, toProjectId: string, work?: Work): Promise<void>;
   remove(selection: Selection, work?: Work): Promise<void>;
 }

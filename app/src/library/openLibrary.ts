@@ -8,6 +8,7 @@ import { openParts, type LibraryPorts } from './openParts';
 import { createProjects } from './projects/createProjects';
 import { checkLibrary } from './recovery/checkLibrary';
 import { recover } from './recovery/recover';
+import { removeUnreadable } from './recovery/unreadable';
 
 /** Resolves as soon as the projects can be shown. Recovery goes on behind the first screen. */
 export async function openLibrary(ports: LibraryPorts, onWaiting: () => void): Promise<Library> {
@@ -27,12 +28,20 @@ export async function openLibrary(ports: LibraryPorts, onWaiting: () => void): P
     recovered,
     check: (work) => recovered.then(() => checkLibrary(parts, journal, work)),
     withScratch: (task) => parts.scratch.lend(task),
+    unreadableBytes: () => catalog.unreadableBytes,
+
+    async removeUnreadable(projectIds) {
+      for (const id of projectIds) gate.requireOpen(id);
+      await catalog.change(() => removeUnreadable(parts, projectIds));
+    },
 
     async deleteAll(work) {
+      const authorised = new Set(catalog.projects.map(({ id }) => id));
+      for (const id of authorised) gate.requireOpen(id);
       // Recovery may yet bring back a locked project.
       await recovered;
       const { projects } = catalog;
-      for (const { id } of projects) gate.requireOpen(id);
+      for (const { id } of projects) if (!authorised.has(id)) gate.requireOpen(id);
       const steps: Step[] = [];
       for (const { id } of projects) steps.push(...(await stepsToRemoveProject(parts, id)));
       await journal.run([...steps, { kind: 'wipe' }], work);

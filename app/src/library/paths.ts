@@ -76,3 +76,4 @@ export function parseStaged(folder: string, name: string): Staged | null {
 }
 
 export const isCapture = ({ filePath }: Staged) => nameOf(filePath).startsWith('capture_');
+export const isCopy = (path: string) => nameOf(path).startsWith('copy_');

@@ -43,24 +43,25 @@ export class ItemsStore {
     );
   }
 
-  saveEdit(item: MediaItem, edit: Edit): Promise<void> {
-    const { library, ports } = this.app;
+  saveEdit(item: MediaItem, edit: Edit, save = this.app.library.items.saveEdit): Promise<void> {
+    const { ports } = this.app;
     const change = changesNothing(edit)
       ? null
       : { edit, drawing: editDrawing(item, edit, ports.images.measureText) };
-    return library.items.saveEdit(item.id, change);
+    return save(item.id, change);
   }
 
   /** Each photo to the square at its middle, which can then be adjusted like any other edit. */
   async cropSquare(selection: Selection) {
     const { jobs, library, notices } = this.app;
     await jobs.run('Cropping', async ({ signal, progress }) => {
+      const save = library.items.editor(selection.projectId);
       let cropped = 0;
       for await (const batch of library.items.read(selection)) {
         for (const photo of batch.filter(({ kind }) => kind === 'photo')) {
           if (signal.aborted) return;
           const edit = photo.edited?.edit ?? NO_EDIT;
-          await this.saveEdit(photo, { ...edit, crop: squareCrop(edit.crop, photo) });
+          await this.saveEdit(photo, { ...edit, crop: squareCrop(edit.crop, photo) }, save);
           progress(++cropped, selection.ids.length);
         }
       }

@@ -94,7 +94,10 @@ export class Model {
     }
     assert.equal(
       current(library.bytesUsed$),
-      owned.reduce((sum, file) => sum + read(file).length, 0),
+      [...owned, ...filesUnder(root).filter((file) => file.startsWith('damaged/'))].reduce(
+        (sum, file) => sum + read(file).length,
+        0,
+      ),
     );
 
     const expected = [...owned, ...projects.map(({ id }) => `media/${id}/project.json`)];

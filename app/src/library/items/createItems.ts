@@ -24,6 +24,13 @@ async function* readBatches(parts: Parts, { projectId, ids }: Selection): AsyncI
 export function createItems(parts: Parts, journal: Journal): Items {
   const { catalog, gate } = parts;
   const { items } = parts.database;
+
+  async function edit(id: string, change: Parameters<Items['saveEdit']>[1], authorisedId?: string) {
+    const row = await catalog.change(() => requireItem(parts, id));
+    if (row.projectId !== authorisedId) gate.requireOpen(row.projectId);
+    await saveEdit(parts, row, change);
+  }
+
   return {
     changed$: catalog.itemsChanged$,
     months: (projectId) => gate.whileOpen(projectId, () => items.months(projectId)),
@@ -64,10 +71,11 @@ export function createItems(parts: Parts, journal: Journal): Items {
         await items.update([row], () => checkedDetails({ note, amount, filedAt }));
       }),
 
-    async saveEdit(id, change) {
-      const row = await catalog.change(() => requireItem(parts, id));
-      gate.requireOpen(row.projectId);
-      await saveEdit(parts, row, change);
+    saveEdit: (id, change) => edit(id, change),
+
+    editor(projectId) {
+      gate.requireOpen(projectId);
+      return (id, change) => edit(id, change, projectId);
     },
 
     async move({ projectId, ids }, toProjectId, work) {

@@ -1,3 +1,4 @@
+import type { Drawing } from '../../domain/drawing';
 import { UserError } from '../../domain/errors';
 import { PHOTO_QUALITY } from '../../domain/media';
 import type { ItemRow } from '../database/schemas';
@@ -14,6 +15,14 @@ export async function requireItem(parts: Parts, id: string): Promise<ItemRow> {
   return row;
 }
 
+/** The original may have moved since the drawing was made. */
+function from(path: string, drawing: Drawing): Drawing {
+  return {
+    ...drawing,
+    layers: drawing.layers.map((layer) => (layer.kind === 'picture' ? { ...layer, path } : layer)),
+  };
+}
+
 export async function saveEdit(
   parts: Parts,
   item: ItemRow,
@@ -25,7 +34,8 @@ export async function saveEdit(
   // Painting is slow, so it happens aside, where no other change has to wait for it.
   await scratch.lend(async (folder) => {
     const made = { path: `${folder}/edit.jpg`, thumbPath: `${folder}/thumb.jpg` };
-    if (change) await ports.images.paint(change.drawing, { ...made, quality: PHOTO_QUALITY });
+    if (change)
+      await ports.images.paint(from(item.filePath, change.drawing), { ...made, quality: PHOTO_QUALITY });
     else await ports.images.thumbnail(item.filePath, item.kind, made.thumbPath);
 
     const { thumbPath, editPath } = derivedPaths(id, ports.newId());

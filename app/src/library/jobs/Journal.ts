@@ -59,8 +59,10 @@ export class Journal {
       work?.progress(done, total);
       for (const { id, step } of entries) {
         work?.signal.throwIfAborted();
-        await this.take(step, findings);
-        if (id) await this.strikeOff([id]);
+        const taken = this.take(step, findings).then(() => true);
+        // One project's repair does not depend on another's.
+        const isDone = await (step.kind === 'adoptFolder' ? findings.attempt(taken, 'skipped') : taken);
+        if (id && isDone) await this.strikeOff([id]);
         done += sizeOf(step);
         work?.progress(done, total);
       }

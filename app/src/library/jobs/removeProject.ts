@@ -1,6 +1,7 @@
 import type { Step } from '../database/schemas';
 import type { Parts } from '../openParts';
-import { DAMAGED, damagedFolder, EDITS, MEDIA, PENDING, projectFolder, THUMBS } from '../paths';
+import { DAMAGED, EDITS, MEDIA, PENDING, projectFolder, THUMBS } from '../paths';
+import { removeUnreadable } from '../recovery/unreadable';
 import { bestEffort, forAll } from '../tasks';
 import { eraseRemovedItems, stepsToRemove } from './removeItems';
 import { settleAll } from './settle';
@@ -26,7 +27,8 @@ export async function finishMarkedWork(parts: Parts): Promise<void> {
   // Items first: one that has moved out of a deleted project may still have its file in that folder.
   await settleAll(parts).finally(() => eraseRemovedItems(parts));
   for (const { id } of await database.projects.removed()) {
-    await forAll([projectFolder(id), damagedFolder(id)], (folder) => files.remove(folder));
+    await files.remove(projectFolder(id));
+    await removeUnreadable(parts, [id]);
     if (settings.current().lastProjectId === id) await settings.update({ lastProjectId: null });
   }
   await database.projects.purge();
@@ -41,6 +43,7 @@ export function wipe({ ports, files, catalog, scratch, settings, arriving }: Par
     await forAll([...folders, ...pending.filter((path) => !arriving.has(path))], (path) =>
       files.remove(path),
     );
+    catalog.countUnreadable(new Map());
     await scratch.removeUnused();
     await ports.sql.removeSetAside();
     await settings.reset();

@@ -76,8 +76,19 @@ export function createProjects(parts: Parts, journal: Journal, recovered: Promis
 
     async remove(id, work) {
       gate.requireOpen(id);
+      // Before waiting, because the user has not agreed to lose what recovery is still to bring back.
+      const steps = await stepsToRemoveProject(parts, id);
       await recovered;
-      await journal.run(await stepsToRemoveProject(parts, id), work);
+      const unfinished = await journal.unfinished();
+      if (unfinished.some(({ step }) => step.kind === 'adoptFolder' && step.projectId === id)) {
+        throw new UserError(
+          'This project has files that are still to be brought back. Restart the app first.',
+        );
+      }
+      await journal.run(steps, work);
+      const kept = catalog.find(id);
+      if (kept)
+        throw new UserError(`${kept.name} was kept, because it gained items after you chose to delete it.`);
     },
   };
 }

@@ -24,9 +24,11 @@ const WORDING = {
   empty: (count: number, where: string) =>
     `The app stopped before it could save anything of ${countOf(count, 'capture')}${where}.`,
   unreadable: (count: number, where: string) =>
-    `Could not open ${countOf(count, 'cut-off or damaged file')}${where}. Such files are kept out of sight until their project is deleted.`,
+    `Could not open ${countOf(count, 'cut-off or damaged file')}${where}. Nothing was deleted.`,
   newer: (count: number) =>
     `Left ${countOf(count, 'project')} from a newer version of the app untouched. Update the app to see everything.`,
+  skipped: () =>
+    'Some files could not be read or mended just now. Nothing was deleted. Make sure that the device has free space, then restart the app and run Check library.',
   unfinished: () =>
     'Some interrupted work could not be finished. Nothing was lost. Run Check library in Settings, and repeat any move or delete that was under way.',
 };
@@ -42,6 +44,16 @@ export class Findings {
     tally.count += count;
     if (project) tally.places.add(project.name);
     this.tallies.set(kind, tally);
+  }
+
+  /** One part that fails is noted, and does not hold up the others. */
+  async attempt<T>(part: Promise<T>, kind: 'skipped' | 'unfinished'): Promise<T | undefined> {
+    try {
+      return await part;
+    } catch {
+      this.note(kind);
+      return undefined;
+    }
   }
 
   inWords(): string[] {

@@ -15,6 +15,7 @@ import { adoptFolder } from './adoptFolder';
 import { adoptStaged } from './adoptStaged';
 import { Findings } from './Findings';
 import { matchFolders } from './matchFolders';
+import { measureUnreadable } from './unreadable';
 
 /** Compares every row with its files and every file with its row. It deletes no row and no original. */
 export async function checkLibrary(parts: Parts, journal: Journal, work: Work): Promise<string[]> {
@@ -32,16 +33,19 @@ export async function checkLibrary(parts: Parts, journal: Journal, work: Work): 
   await catalog.change(() => forAll(catalog.projects, (project) => writeProjectFile(files, project)));
   await matchFolders(parts, journal, findings);
   // What would not open once gets another try, in case the decoder was at fault and not the file.
-  for (const { name } of await files.list(DAMAGED)) await adoptStaged(parts, damagedFolder(name), findings);
-  await adoptStaged(parts, PENDING, findings);
+  const setAside = (await files.list(DAMAGED)).map(({ name }) => damagedFolder(name));
+  for (const folder of [...setAside, PENDING])
+    await findings.attempt(adoptStaged(parts, folder, findings), 'skipped');
+  await catalog.change(() => measureUnreadable(parts));
   for (const { id } of catalog.projects) {
     work.signal.throwIfAborted();
-    await adoptFolder(parts, id, findings, work.signal);
+    await findings.attempt(adoptFolder(parts, id, findings, work.signal), 'skipped');
   }
 
   for (const { id } of catalog.projects) {
     for (const batch of batches(await database.items.ids(id))) {
-      await checkItems(parts, batch, findings, work.signal);
+      await findings.attempt(checkItems(parts, batch, findings, work.signal), 'skipped');
+      work.signal.throwIfAborted();
       done += batch.length;
       work.progress(done, Math.max(done, catalog.itemCount));
     }
@@ -52,7 +56,6 @@ export async function checkLibrary(parts: Parts, journal: Journal, work: Work): 
 
 async function checkItems(parts: Parts, ids: string[], findings: Findings, signal: AbortSignal) {
   const { ports, catalog } = parts;
-  signal.throwIfAborted();
   const compared = await catalog.change(async () =>
     forAll(
       await settledRows(parts, ids),

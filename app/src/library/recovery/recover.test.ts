@@ -7,7 +7,7 @@ import { contents, current } from '../../../test/support/contents';
 import { addPhoto, addProject, addVideo, clip, jpeg } from '../../../test/support/seed';
 import { selectionOf, startLibrary } from '../../../test/support/startLibrary';
 import { tempFolder } from '../../../test/support/tempFolder';
-import { DiskFullError } from '../../domain/errors';
+import { DiskFullError, UnreadableMediaError } from '../../domain/errors';
 import { withCaptureTime } from '../../formats/jpegMetadata';
 
 const SHOT_AT = '2024-05-06T00:00:00.000Z';
@@ -82,19 +82,31 @@ describe('captures', () => {
     expect(durationSec).toBeLessThan(5);
   });
 
-  test('a half-written photo or unplayable clip is set aside once, and goes with its project', async () => {
+  test('a half-written photo or unplayable clip is set aside once, and counted until it is removed', async () => {
     const [photo, video] = [await jpeg(), await clip()];
+    const [files, bytesUsed] = [app.files(), current(app.library.bytesUsed$)];
     await shoot(kitchen, photo.subarray(0, -10));
-    await shoot(kitchen, video.subarray(0, video.length / 2), 'mp4');
+    await shoot(kitchen, video.subarray(0, 900), 'mp4');
 
     expect(await app.restart()).toEqual([
       expect.stringMatching(/^Could not open 2 cut-off or damaged files in Kitchen/),
     ]);
     expect(await app.restart()).toEqual([]);
     expect(await overview()).toEqual(['Kitchen: 2', 'Secret (locked): 1']);
-    expect(app.files().filter((file) => file.startsWith('damaged'))).toHaveLength(2);
-    await app.library.projects.remove(kitchen.id);
-    expect(app.files().filter((file) => file.includes(kitchen.id))).toEqual([]);
+    const bytes = photo.length - 10 + 900;
+    expect([...app.library.unreadableBytes()]).toEqual([[kitchen.id, bytes]]);
+    expect(current(app.library.bytesUsed$)).toBe(bytesUsed + bytes);
+    await app.library.removeUnreadable([kitchen.id]);
+    expect([app.files(), current(app.library.bytesUsed$)]).toEqual([files, bytesUsed]);
+  });
+
+  test('a recorded clip that gives no thumbnail is kept, and an imported one refused', async () => {
+    jest.spyOn(app.ports.images, 'thumbnail').mockRejectedValue(new UnreadableMediaError());
+    expect(await addVideo(app, kitchen.id, { origin: 'capture' })).toMatchObject({
+      width: 1920,
+      durationSec: 2,
+    });
+    await expect(addVideo(app, kitchen.id)).rejects.toThrow(UnreadableMediaError);
   });
 
   test('a shot whose project was deleted meanwhile gets a project with the same lock', async () => {
@@ -290,6 +302,35 @@ describe('the database', () => {
     expect(await app.check()).toEqual([]);
     const media = app.files().filter((file) => !file.endsWith('.json'));
     expect(current(app.library.bytesUsed$)).toBe(media.reduce((sum, file) => sum + app.read(file).length, 0));
+  });
+
+  test('deleting a project that looks empty while it is being brought back deletes nothing', async () => {
+    const { thumbnail } = app.ports.images;
+    let deleted;
+    jest.spyOn(app.ports.images, 'thumbnail').mockImplementation((...parameters) => {
+      deleted ??= app.library.projects.remove(kitchen.id);
+      return thumbnail(...parameters);
+    });
+    await app.restart(() => erase('SQLite'));
+    await expect(deleted).rejects.toThrow('Kitchen was kept');
+    expect(await overview()).toEqual(['Kitchen: 2', 'Secret (locked): 1']);
+  });
+
+  test('a file that cannot be read just now holds up no other, and is safe until the next start', async () => {
+    await addPhoto(app, secret.id);
+    const { open } = app.ports.files;
+    const busy = [kitchen.items[0].filePath, secret.items[0].filePath];
+    const spy = jest
+      .spyOn(app.ports.files, 'open')
+      .mockImplementation((path) => (busy.includes(path) ? Promise.reject(new Error('Busy')) : open(path)));
+
+    const skipped = expect.stringMatching(/^Some files could not be read/);
+    expect(await app.restart(() => erase('SQLite'))).toContainEqual(skipped);
+    expect(await app.check()).toContainEqual(skipped);
+    expect(await overview()).toEqual(['Kitchen: 1', 'Secret (locked): 1']);
+    await expect(app.library.projects.remove(kitchen.id)).rejects.toThrow('still to be brought back');
+    await app.restart(() => spy.mockRestore());
+    expect(await overview()).toEqual(['Kitchen: 2', 'Secret (locked): 2']);
   });
 
   test('one that merely fails to answer is not set aside', async () => {

@@ -4,16 +4,17 @@ import { PENDING } from '../paths';
 import { adoptStaged } from './adoptStaged';
 import { Findings } from './Findings';
 import { matchFolders } from './matchFolders';
+import { measureUnreadable } from './unreadable';
 
 /** Finishes what the last run left undone. It follows marks, so its cost does not grow with the items. */
 export async function recover(parts: Parts, journal: Journal, wasDamaged: boolean): Promise<string[]> {
   const findings = new Findings();
   if (wasDamaged) findings.note('damagedDatabase');
-  // One part that fails does not hold up the others, and its marks stay for the next start.
-  const attempt = <T>(part: Promise<T>) => part.catch(() => findings.note('unfinished'));
+  const attempt = <T>(part: Promise<T>) => findings.attempt(part, 'unfinished');
 
   const unfinished = await attempt(journal.unfinished());
   await attempt(matchFolders(parts, journal, findings).then(() => adoptStaged(parts, PENDING, findings)));
+  await attempt(parts.catalog.change(() => measureUnreadable(parts)));
   await attempt(parts.scratch.removeUnused());
   await attempt(journal.resume(unfinished ?? [], findings));
   return parts.catalog.signal.aborted ? [] : findings.inWords();
