@@ -5,12 +5,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Navigation } from './Navigation';
 import type { Ports } from './ports/Ports';
-import { Overlays } from './screens/overlays/Overlays';
+import { WithOverlays } from './screens/overlays/WithOverlays';
 import { OpenElsewhere } from './screens/trouble/OpenElsewhere';
 import { Trouble } from './screens/trouble/Trouble';
 import { StoresContext } from './stores/useStores';
 import { SystemTheme } from './ui/theme';
-import { TopLayer } from './ui/TopLayer';
 import { useStartup } from './useStartup';
 
 export function createApp(ports: Ports) {
@@ -45,9 +44,9 @@ function Started({ ports }: { ports: Ports }) {
     case 'ready':
       return (
         <StoresContext value={startup.stores}>
-          <TopLayer content={<Overlays />}>
+          <WithOverlays>
             <Navigation />
-          </TopLayer>
+          </WithOverlays>
         </StoresContext>
       );
   }

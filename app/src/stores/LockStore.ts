@@ -49,8 +49,12 @@ export class LockStore {
     return this.openIds.get().size > 0 || this.visitScreens.size > 0;
   }
 
+  get systemUiShown(): boolean {
+    return this.systemUiCount > 0;
+  }
+
   get covered(): boolean {
-    return this.anyOpen && (this.phase !== 'active' || this.systemUiCount > 0);
+    return this.anyOpen && (this.phase !== 'active' || this.systemUiShown);
   }
 
   /** Locked, and not opened by authentication. */
@@ -130,7 +134,7 @@ export class LockStore {
     this.phase = phase;
     this.leftWhileOpen = phase !== 'active' && (this.leftWhileOpen || this.anyOpen);
     if (phase !== 'background') this.endAbsence();
-    else if (this.systemUiCount > 0 || this.prompt) this.excuseAbsence(SYSTEM_UI_GRACE_MS);
+    else if (this.systemUiShown || this.prompt) this.excuseAbsence(SYSTEM_UI_GRACE_MS);
     else this.leaveApp();
   }
 

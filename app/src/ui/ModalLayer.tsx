@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useSheetsAside } from './TopLayer';
 
 interface Props {
   label: string;
@@ -9,8 +10,17 @@ interface Props {
 }
 
 export function ModalLayer({ label, onClose, children }: Props) {
+  const aside = useSheetsAside();
   // On iOS a Modal is a view controller, and no picker or other sheet can open while one closes.
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  if (Platform.OS === 'ios') {
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!aside}>
+        <View collapsable={false} style={[StyleSheet.absoluteFill, aside && { display: 'none' }]}>
+          {children}
+        </View>
+      </FullWindowOverlay>
+    );
+  }
   return (
     <Modal
       transparent

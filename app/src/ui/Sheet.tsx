@@ -18,7 +18,7 @@ export function Sheet({ actions, ...props }: PanelProps) {
       centered={width > measure.form + space.huge}
       maxWidth={measure.form}
       actions={actions ?? cancel}
-      above={<TopLayerHost />}
+      above={<TopLayerHost inSheet />}
       {...props}
     />
   );

@@ -1,15 +1,25 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStores } from '../../stores/useStores';
 import { Icon } from '../../ui/Icon';
 import { useColors } from '../../ui/theme';
+import { TopLayer } from '../../ui/TopLayer';
 import { DialogView } from './DialogView';
 import { JobCards } from './JobCards';
 import { Toasts } from './Toasts';
 
+export const WithOverlays = observer(function WithOverlays({ children }: { children: ReactNode }) {
+  return (
+    <TopLayer content={<Overlays />} systemUiShown={useStores().locks.systemUiShown}>
+      {children}
+    </TopLayer>
+  );
+});
+
 /** What lies above every screen and sheet. */
-export const Overlays = observer(function Overlays() {
+const Overlays = observer(function Overlays() {
   const { dialogs, locks } = useStores();
   const colors = useColors();
   const [dialog] = dialogs.waiting;
