@@ -1,5 +1,6 @@
 import { describeOn, EVERYTHING, PHONES } from './subjects';
-import { nativeTurn, phone } from './doubles/phone';
+import { AppState } from 'react-native';
+import { nativeTurn, phone, returnToApp } from './doubles/phone';
 
 describeOn(EVERYTHING, 'DeviceLock', (device) => {
   test.each([
@@ -31,6 +32,15 @@ describeOn(PHONES, 'DeviceLock', (device) => {
       'passed',
       'cancelled',
     ]);
+  });
+
+  test('a prompt asked for in the background waits for the user to return', async () => {
+    AppState.currentState = 'background';
+    phone.passes = true;
+    const answer = device.deviceLock.authenticate('Share from a locked project');
+    await nativeTurn();
+    returnToApp();
+    expect(await Promise.race([answer, nativeTurn()])).toBe('passed');
   });
 
   test('lowering the shield drops the pictures held in memory', async () => {

@@ -1,10 +1,9 @@
 import { describeOn, onPhone, PHONES, textOf } from './subjects';
 import { act } from '@testing-library/react-native';
 import ExifReader from 'exifreader';
-import { AppState } from 'react-native';
 import { DiskFullError } from '../../src/domain/errors';
 import { THUMBNAIL_QUALITY } from '../../src/domain/media';
-import { ANDROID, BASIC_ANDROID, IPHONE, nativeTurn, phone } from './doubles/phone';
+import { ANDROID, BASIC_ANDROID, IPHONE, nativeTurn, phone, returnToApp } from './doubles/phone';
 import { interruptCamera, resumeCamera, turnPhone } from './doubles/visionCamera';
 import { closeCamera, mountCamera, soon } from './mountCamera';
 import { corners, UPRIGHT } from './quarters';
@@ -191,7 +190,6 @@ describeCamera([onPhone(IPHONE)], (device) => {
     await expect(session.setExposure({ ...MANUAL, iso: iso.max + 1 })).rejects.toThrow('out of range');
   });
 
-  const returnToApp = () => act(() => AppState.addEventListener.mock.lastCall[1]('active'));
   const soundIsBack = () => soon(() => expect(phone.running && phone.output.options.enableAudio).toBe(true));
 
   test('during a call it records without sound, which comes back only once that clip is over', async () => {
@@ -200,7 +198,7 @@ describeCamera([onPhone(IPHONE)], (device) => {
     const { session } = camera;
     const recording = await camera.record();
     phone.inCall = false;
-    await returnToApp();
+    await act(returnToApp);
     expect([recording.hasAudio, camera.problem, camera.session]).toEqual([false, undefined, session]);
     recording.stop();
     await soundIsBack();
@@ -210,7 +208,7 @@ describeCamera([onPhone(IPHONE)], (device) => {
     phone.inCall = true;
     await mountCamera(device, { mode: 'video', audio: true });
     phone.inCall = false;
-    await returnToApp();
+    await act(returnToApp);
     await soundIsBack();
   });
 

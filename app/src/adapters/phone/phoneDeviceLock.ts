@@ -11,7 +11,7 @@ import {
   enableAppSwitcherProtectionAsync,
   preventScreenCaptureAsync,
 } from 'expo-screen-capture';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { DeviceLock } from '../../ports/DeviceLock';
 
 const FULL_BLUR = 1;
@@ -19,11 +19,22 @@ const FULL_BLUR = 1;
 // Not `isEnrolledAsync`, which counts only faces and fingers. A passcode is enough.
 const isAvailable = async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
 
+const returnToApp = () =>
+  new Promise<void>((resolve) => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+
 export const phoneDeviceLock: DeviceLock = {
   isAvailable,
   enrol: async () => ((await isAvailable()) ? 'passed' : 'unavailable'),
 
   async authenticate(reason) {
+    // From the background, as when an export ends there, iOS refuses a prompt and Android never answers it.
+    if (AppState.currentState === 'background') await returnToApp();
     if (!(await isAvailable())) return 'unavailable';
     // iOS replaces an open prompt by itself. Android refuses the new one.
     if (Platform.OS === 'android') await cancelAuthenticate();

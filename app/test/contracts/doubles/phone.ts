@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { tempFolder } from '../../support/tempFolder';
 
 export const IPHONE = { name: 'an iPhone', os: 'ios', uhd: true, ultraHdr: false };
@@ -21,6 +21,7 @@ export const phone = {};
 
 export function switchOn(model) {
   Platform.OS = model.os;
+  AppState.currentState = 'active';
   // The space catches a plain path that is passed as an address, or the reverse.
   const sandbox = path.join(tempFolder(), 'app data');
   const [documents, cache, tmp] = ['documents', 'cache', 'tmp'].map((name) => path.join(sandbox, name));
@@ -51,6 +52,12 @@ export function heldUntil(method, object) {
   held.add(object);
   phone.mostHeld = Math.max(phone.mostHeld ?? 0, [...held].filter(({ isBitmap }) => isBitmap).length);
   return Object.assign(object, { [method]: () => void held.delete(object) });
+}
+
+/** Tells the newest listener, which is the adapter under test. */
+export function returnToApp() {
+  AppState.currentState = 'active';
+  AppState.addEventListener.mock.lastCall[1]('active');
 }
 
 export const nativeTurn = () => new Promise((resolve) => setTimeout(resolve));

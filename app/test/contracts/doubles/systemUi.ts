@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { AppState } from 'react-native';
 import { coded, outsideUri, pathOf, phone, saveNew } from './phone';
 
 function onlyOn(os, call) {
@@ -15,6 +16,8 @@ export const localAuthentication = {
   getEnrolledLevelAsync: async () => ({ none: 0, passcode: 1, face: 3 })[phone.screenLock],
   async authenticateAsync({ disableDeviceFallback }) {
     if (!phone.ios && phone.cancelPrompt) return { success: false, error: 'app_cancel' };
+    if (AppState.currentState === 'background')
+      return phone.ios ? { success: false } : new Promise(() => undefined);
     if (disableDeviceFallback && phone.screenLock !== 'face')
       return { success: false, error: 'not_enrolled' };
     phone.cancelPrompt?.();
