@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import fs from 'node:fs';
 import path from 'node:path';
 import { enterPhase, launch, press, quit, type, withLibrary } from './support/launch';
@@ -20,6 +20,8 @@ test('a locked project needs a passphrase and authentication, and comes back loc
 
   ports.deviceLock.answer = () => (ports.deviceLock.prompts > 1 ? 'passed' : 'cancelled');
   await press('Back up');
+  await waitFor(() => expect(ports.deviceLock.prompts).toBe(1));
+  await screen.findByLabelText('Passphrase');
   let wakeDisk;
   const disk = new Promise((resolve) => (wakeDisk = resolve));
   const { open } = ports.files;
@@ -82,4 +84,19 @@ test('a missing file is reported; restore asks before going on with a cut-off fi
   await press('Restore what is left');
   await screen.findByText('Restored 2 items.');
   expect(fs.readdirSync(path.join(fresh.root, 'media'))).toHaveLength(3);
+});
+
+test('without a screen lock, restore offers the projects that are not locked; a file cut short is reported by the next backup', async () => {
+  const { ports } = await launch();
+  ports.deviceLock.answer = 'unavailable';
+  ports.pickers.offer(path.join(__dirname, 'formats/1/backup.tar'));
+  await press('Settings');
+  await press('Restore backup');
+  await press('Restore the others');
+  await screen.findByText('Restored 6 items');
+
+  fs.truncateSync(path.join(ports.root, 'media', originals(ports)[0]), 10);
+  await press('Back up');
+  await press('Back up');
+  await screen.findByText(/: 1 item$/);
 });

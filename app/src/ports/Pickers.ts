@@ -6,6 +6,8 @@ export interface PickedFile {
   size: number;
   /** ISO, where the system knows it. */
   modifiedAt: string | null;
+  /** The picker has already copied it to the app's disk, so `bringTo` needs no more room. */
+  isCopied?: boolean;
   open(): Promise<ByteSource>;
   /** Brings its bytes to a path of `Files` by the quickest way. It cannot be opened afterwards. */
   bringTo(path: string, signal: AbortSignal): Promise<void>;

@@ -5,7 +5,7 @@ import { countOf, formatMegabytes } from '../domain/wording';
 import type { Work } from '../domain/work';
 import type { Content } from '../formats/content';
 import type { ByteSink } from '../ports/bytes';
-import type { RestoreResult } from '../transfer/backup';
+import type { BackupResult, RestoreResult } from '../transfer/backup';
 import type { Core } from './createStores';
 import type { ProjectsStore } from './ProjectsStore';
 
@@ -42,12 +42,14 @@ export class BackupStore {
     const name = `Photo Organizer ${timeName(ports.now().toISOString())}.${extension}`;
     let sink: ByteSink | null = null;
     try {
-      if (passphrase === null && this.needsPassphrase)
-        throw new UserError('Locked projects need a passphrase.');
       // First, because a browser shows its picker only just after the press.
       sink = await locks.whileSystemUi(() => ports.pickers.pickDestination(name, mimeType));
       if (!sink) return false;
       const { takeSnapshot, writeBackup } = await loadBackups();
+      // Until then, projects and items may still be coming back.
+      await library.recovered;
+      if (passphrase === null && this.needsPassphrase)
+        throw new UserError('Locked projects need a passphrase.');
       const ids = projects.all.map(({ id }) => id);
       const snapshot = await locks.authorised(ids, 'Back up your locked projects', () =>
         takeSnapshot(library, ports.now()),
@@ -55,7 +57,7 @@ export class BackupStore {
       if (snapshot) {
         const order = { snapshot, sink, passphrase };
         void this.run('Backing up', BACKUP_FAILED, async (work) =>
-          this.backedUp(snapshot.takenAt, (await writeBackup(ports, order, work)).lines),
+          this.backedUp(snapshot.takenAt, await writeBackup(ports, order, work)),
         );
         return true;
       }
@@ -71,14 +73,14 @@ export class BackupStore {
     this.app.notices.watch(this.restorePicked(), RESTORE_FAILED);
   }
 
-  private backedUp(lastBackupAt: string, leftOut: string[]) {
+  private backedUp(lastBackupAt: string, { leftOut, missedAny }: BackupResult) {
     const { dialogs, notices, settings } = this.app;
-    settings.change({ lastBackupAt });
+    if (!missedAny) settings.change({ lastBackupAt });
     if (leftOut.length === 0) {
       notices.info('Backup saved');
     } else {
       dialogs.report('Backup saved, without some items', [
-        'Their files are missing, or they were moved or deleted while the backup ran. Everything else is in it.',
+        'A file of theirs is missing or damaged, or they were moved or deleted while the backup ran. Everything else is in it.',
         ...leftOut,
       ]);
     }
@@ -96,12 +98,22 @@ export class BackupStore {
 
   private async restoreFrom(source: Content, fileName: string) {
     const { dialogs, ports } = this.app;
-    const { fits, isEncrypted, readBackup, restoreBackup } = await loadBackups();
+    const { fits, isEncrypted, readBackup, restoreBackup, withoutLocked } = await loadBackups();
     const archive = (await isEncrypted(source)) ? await this.unlock(source, fileName) : source;
     if (!archive) return;
     await this.run('Restoring', RESTORE_FAILED, async (work) => {
-      const backup = await readBackup(ports.cryptography, archive);
+      const whole = await readBackup(ports.cryptography, archive);
+      // Such a project could be neither opened nor deleted here.
+      const cannotLock =
+        whole.manifest.projects.some(({ locked }) => locked) && !(await ports.deviceLock.isAvailable());
+      const backup = cannotLock ? withoutLocked(whole) : whole;
       const obstacles = [
+        cannotLock && {
+          title: 'Screen lock needed',
+          message:
+            'This backup holds locked projects. To restore them, first set up a screen lock on this device.',
+          confirmLabel: 'Restore the others',
+        },
         backup.isCutOff && {
           title: 'This backup is cut off',
           message:

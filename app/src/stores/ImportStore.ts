@@ -37,12 +37,12 @@ export class ImportStore {
         `Importing ${countOf(files.length, 'file')}`,
         async (work) => {
           const { importFiles } = await import('../transfer/import/importFiles');
-          await earlier;
+          await Promise.race([earlier, new Promise((stop) => work.signal.addEventListener('abort', stop))]);
           this.tell(await importFiles(target, files, work));
         },
         FAILED,
       );
-      this.latest = job;
+      this.latest = earlier.then(() => job);
       await job;
       await Promise.all(files.map((file) => file.release()));
     } catch (failure) {

@@ -1,13 +1,13 @@
 import type { Bytes } from '../formats/binary';
 import type { Cryptography } from '../ports/Cryptography';
 
-/** `use` gets each chunk while it is being hashed. */
+/** `onChunk` gets each chunk while it is being hashed. */
 export async function sha256Of(
   cryptography: Cryptography,
   chunks: Iterable<Bytes> | AsyncIterable<Bytes>,
-  use?: (chunk: Bytes) => Promise<void>,
+  onChunk?: (chunk: Bytes) => Promise<void>,
 ): Promise<string> {
   const hash = cryptography.createSha256();
-  for await (const chunk of chunks) await Promise.all([hash.update(chunk), use?.(chunk)]);
+  for await (const chunk of chunks) await Promise.all([hash.update(chunk), onChunk?.(chunk)]);
   return hash.digest();
 }

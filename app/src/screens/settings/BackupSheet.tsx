@@ -1,6 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { backupFormSchema } from '../../domain/passphrase';
 import { countOf } from '../../domain/wording';
@@ -22,13 +23,17 @@ export const BackupSheet = observer(function BackupSheet({ onClose }: { onClose:
   });
   const { field: protect } = useController({ control, name: 'protect' });
 
+  // On iOS the sheet would cover the system's picker. It comes back as it was if the user cancels there.
+  const [isAside, setAside] = useState(false);
   const submit = handleSubmit(async ({ passphrase }) => {
+    setAside(true);
     if (await backups.start(passphrase)) onClose();
+    else setAside(false);
   });
   const start = () => {
     if (!formState.isSubmitting) void submit();
   };
-  const itemCount = projects.all.reduce((sum, project) => sum + project.itemCount, 0);
+
   const secret = {
     control,
     secureTextEntry: true,
@@ -36,6 +41,7 @@ export const BackupSheet = observer(function BackupSheet({ onClose }: { onClose:
     autoComplete: 'new-password',
   } as const;
 
+  if (isAside) return null;
   return (
     <FormSheet
       title="Back up everything"
@@ -45,7 +51,7 @@ export const BackupSheet = observer(function BackupSheet({ onClose }: { onClose:
       onSubmit={start}
     >
       <Text tone="secondary">
-        {`Saves ${countOf(projects.all.length, 'project')} and ${countOf(itemCount, 'item')} as one file, in a place that you choose.`}
+        {`Saves ${countOf(projects.all.length, 'project')} and ${countOf(projects.itemCount, 'item')} as one file, in a place that you choose.`}
       </Text>
       <Section footnote={backups.needsPassphrase ? REQUIRED : OPTIONAL}>
         <SwitchRow

@@ -9,6 +9,8 @@ export interface PlannedFile {
   /** In the archive. */
   name: string;
   record: ItemRecord;
+  /** What its row says. None for a thumbnail, which can be made again. */
+  sizeBytes?: number;
 }
 
 export function manifestOf({ takenAt, settings, projects }: Snapshot): Manifest {
@@ -40,10 +42,11 @@ function planItem(item: MediaItem, nameFor: (stem: string, extension: string) =>
     },
   };
   const files: PlannedFile[] = [
-    { path: filePath, name: record.file, record },
+    { path: filePath, name: record.file, record, sizeBytes },
     { path: thumbPath, name: record.thumbnail, record },
   ];
-  if (edited && record.edited) files.push({ path: edited.filePath, name: record.edited.file, record });
+  if (edited && record.edited)
+    files.push({ path: edited.filePath, name: record.edited.file, record, sizeBytes: edited.sizeBytes });
   return { record, files };
 }
 

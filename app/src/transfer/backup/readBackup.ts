@@ -128,3 +128,16 @@ export async function readBackup(cryptography: Cryptography, archive: Content): 
     },
   };
 }
+
+export function withoutLocked(backup: Backup): Backup {
+  const projects = backup.manifest.projects.filter(({ locked }) => !locked);
+  const kept = new Set(projects.map(({ id }) => id));
+  return {
+    ...backup,
+    manifest: { ...backup.manifest, projects },
+    async *items(signal) {
+      for await (const items of backup.items(signal))
+        yield items.filter(({ record }) => kept.has(record.projectId));
+    },
+  };
+}

@@ -107,9 +107,10 @@ export async function restoreBackup(
       if (edited && !copy) result.withoutEdit++;
       result.shortfall.found(projectId);
     } catch (failure) {
-      await library.intake.discard(staged);
       // It was already damaged when it was backed up.
       if (!(failure instanceof UnreadableMediaError)) throw failure;
+    } finally {
+      await library.intake.discard(staged);
     }
   }
 

@@ -8,7 +8,7 @@ import type { ByteSink } from '../../ports/bytes';
 import type { Ports } from '../../ports/Ports';
 import { fillSink } from '../fillSink';
 import { sha256Of } from '../sha256Of';
-import { CHECKSUMS_FOLDER, ITEMS_FOLDER, MANIFEST } from './format';
+import { CHECKSUMS_FOLDER, ITEMS_FOLDER, MANIFEST, type ItemRecord } from './format';
 import { manifestOf, planParts, type PlannedFile } from './planBackup';
 import { Shortfall } from './Shortfall';
 import type { Snapshot } from './takeSnapshot';
@@ -70,7 +70,7 @@ async function prepare(device: Device, path: string): Promise<Body | null> {
 async function* filesOf(
   device: Device,
   snapshot: Snapshot,
-  shortfall: Shortfall,
+  onItem: (record: ItemRecord, isWhole: boolean) => void,
 ): AsyncGenerator<TarFile, void> {
   const checksums: string[] = [];
   let partCount = 0;
@@ -92,6 +92,7 @@ async function* filesOf(
   yield* await endPart(MANIFEST, manifestOf(snapshot));
   for await (const part of planParts(snapshot)) {
     partCount++;
+    const sizes = new Map<string, number>();
     const planned = part.flatMap(({ files }) => files);
     for await (const { name, record, found } of pMapIterable(planned, withContent, {
       concurrency: FILES_AHEAD,
@@ -101,8 +102,10 @@ async function* filesOf(
       const checksum = await found.checksum();
       if (!checksum) continue;
       checksums.push(`${checksum}  ${name}`);
-      if (name === record.file) shortfall.found(record.projectId);
+      sizes.set(name, found.size);
     }
+    const isSaved = ({ name, sizeBytes }: PlannedFile) => !sizeBytes || sizes.get(name) === sizeBytes;
+    for (const { record, files } of part) onItem(record, files.every(isSaved));
     yield* await endPart(
       `${ITEMS_FOLDER}${partName()}.json`,
       part.map(({ record }) => record),
@@ -110,14 +113,27 @@ async function* filesOf(
   }
 }
 
-/** Streams a backup into the sink, which is removed if that fails. Gives the items that had to be left out. */
+export interface BackupResult {
+  /** A line for each project with items that are not whole in the backup. */
+  leftOut: string[];
+  /** Items were moved or deleted before their turn, so another backup may hold more. */
+  missedAny: boolean;
+}
+
+/** Streams a backup into the sink, which is removed if that fails. */
 export async function writeBackup(
   device: Device,
   { snapshot, sink, passphrase }: { snapshot: Snapshot; sink: ByteSink; passphrase: string | null },
   work: Work,
-): Promise<Shortfall> {
+): Promise<BackupResult> {
   const shortfall = new Shortfall(manifestOf(snapshot));
-  const tar = packTar(filesOf(device, snapshot, shortfall));
+  let unseen = snapshot.projects.reduce((sum, { itemCount }) => sum + itemCount, 0);
+  const tar = packTar(
+    filesOf(device, snapshot, ({ projectId }, isWhole) => {
+      unseen--;
+      if (isWhole) shortfall.found(projectId);
+    }),
+  );
   const blocks = inBlocks(passphrase === null ? tar : encryptAge(device.cryptography, tar, passphrase));
   let written = 0;
   await fillSink(sink, async (output) => {
@@ -127,5 +143,5 @@ export async function writeBackup(
       work.progress((written += block.length), snapshot.bytes);
     }
   });
-  return shortfall;
+  return { leftOut: shortfall.lines, missedAny: unseen > 0 };
 }

@@ -29,7 +29,7 @@ export async function importFiles(target: Target, picked: PickedFile[], work: Wo
   const unlessDuplicate = createDeduplicator(target, picked, work.signal);
 
   async function add(file: PickedFile, facts: Examined) {
-    await needRoom(ports.files, file.size);
+    await needRoom(ports.files, file.isCopied ? 0 : file.size);
     const staged = intake.stage({ projectId, origin: 'copy', ...facts });
     try {
       await file.bringTo(staged.filePath, work.signal);
