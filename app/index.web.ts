@@ -3,10 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createBackendPorts } from './src/adapters/backend/createBackendPorts';
 import { createBrowserPorts } from './src/adapters/browser/createBrowserPorts';
 import { createBrowserTokenStore } from './src/adapters/browser/createBrowserTokenStore';
-import { withholdReferrer } from './src/adapters/browser/withholdReferrer';
 import { createApp } from './src/createApp';
-
-withholdReferrer();
 
 registerRootComponent(
   createApp({

@@ -1,12 +1,10 @@
 import { createBrowserPorts } from '@photo-organizer/app/src/adapters/browser/createBrowserPorts';
 import { createBrowserTokenStore } from '@photo-organizer/app/src/adapters/browser/createBrowserTokenStore';
-import { withholdReferrer } from '@photo-organizer/app/src/adapters/browser/withholdReferrer';
 import { registerRootComponent } from 'expo';
 import { createDevCamera } from './camera/createDevCamera';
 import { createDevApp } from './createDevApp';
 import { withStandInLock } from './withStandInLock';
 
-withholdReferrer();
 const device = createBrowserPorts();
 
 registerRootComponent(

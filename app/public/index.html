@@ -7,7 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
-    <meta name="referrer" content="strict-origin" />
+    <!-- The address holds the open project's id, which a request for an ad would otherwise carry. -->
+    <meta name="referrer" content="no-referrer" />
     <title>%WEB_TITLE%</title>
     <style>
       body {

@@ -184,6 +184,22 @@ test('with authentication cancelled, nothing about it can be changed or found', 
   expect(originals(ports)).toHaveLength(2);
 });
 
+test('it is not left open while it is being deleted', async () => {
+  const { ports, lock } = await launchLocked('passed');
+  const { remove } = ports.files;
+  let resume;
+  const slowDisk = new Promise((resolve) => (resume = resolve));
+  ports.files.remove = (path) => slowDisk.then(() => remove(path));
+  for (const name of ['Options for Private', 'Delete project', 'Delete']) await press(name);
+  await screen.findByText('Deleting Private');
+
+  lock.answer = 'cancelled';
+  await press(/^Private, /);
+  resume();
+  await screen.findByText('No projects yet');
+  expect(lock.prompts).toBe(2);
+});
+
 test('Camera shows only the shots of this visit, also after they are deleted', async () => {
   const { ports, lock, project } = await launchLocked('cancelled');
   const loaded = jest.spyOn(ports.files, 'url');

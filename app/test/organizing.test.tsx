@@ -199,6 +199,27 @@ test('an archived project leaves the list and the picker, but is searched and co
   await screen.findByText('The free plan holds 2 projects.');
 });
 
+test('"Check library" says what it found, and offers to delete what cannot be opened', async () => {
+  const { ports, seeded: deck } = await launch({ seed: (app) => addProject(app, 'Deck', { photos: 1 }) });
+  await press('Settings');
+  await press('Check library');
+  await screen.findByText(/Nothing needed mending/);
+  await press('OK');
+
+  const sound = filesUnder(ports.root);
+  await ports.files.remove(deck.items[0].thumbPath);
+  await ports.files.write(
+    `pending/capture_${Date.now()}_${deck.id}_${ports.newId()}.jpg`,
+    new Uint8Array(500).fill(7),
+  );
+  await press('Check library');
+  await screen.findByText(/1 thumbnail/);
+  await press('OK');
+  await screen.findByText('Delete files that cannot be opened?');
+  await press('Delete');
+  await waitFor(() => expect(filesUnder(ports.root)).toEqual(sound));
+});
+
 test('"Delete all data" waits for the word', async () => {
   const { ports } = await launch({ seed: (app) => addProject(app, 'Deck', { photos: 2 }) });
   await press('Settings');

@@ -80,9 +80,10 @@ export class ProjectsStore {
       danger: true,
     });
     if (!confirmed) return;
-    await locks.authorised([id], `Delete ${name}`, () =>
-      jobs.run(`Deleting ${name}`, (work) => library.projects.remove(id, work)),
-    );
+    await locks.authorised([id], `Delete ${name}`, () => {
+      // Not awaited, so that the project locks again while it runs.
+      void jobs.run(`Deleting ${name}`, (work) => library.projects.remove(id, work));
+    });
   }
 
   private async prepareLock() {

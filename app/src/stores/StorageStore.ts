@@ -1,7 +1,9 @@
-import { countOf } from '../domain/wording';
+import { countOf, formatMegabytes } from '../domain/wording';
 import type { Core } from './createStores';
 import { mirror } from './mirror';
 import type { ProjectsStore } from './ProjectsStore';
+
+const ALL_WELL = 'Every item matches its file. Nothing needed mending.';
 
 /** The library as a whole. */
 export class StorageStore {
@@ -19,10 +21,8 @@ export class StorageStore {
     const { dialogs, jobs, library } = this.app;
     const findings = await jobs.run('Checking library', (work) => library.check(work));
     if (!findings) return;
-    dialogs.report(
-      'Library checked',
-      findings.length > 0 ? findings : ['Every item matches its file. Nothing needed mending.'],
-    );
+    dialogs.report('Library checked', findings.length > 0 ? findings : [ALL_WELL]);
+    await this.offerToRemoveUnreadable();
   }
 
   async deleteAll() {
@@ -36,11 +36,28 @@ export class StorageStore {
     });
     if (!confirmed) return;
     const ids = projects.all.map(({ id }) => id);
-    await locks.authorised(ids, 'Delete all data', () =>
-      jobs.run('Deleting all data', async (work) => {
+    await locks.authorised(ids, 'Delete all data', () => {
+      // Not awaited, so that the projects lock again while it runs.
+      void jobs.run('Deleting all data', async (work) => {
         await library.deleteAll(work);
         notices.info('All data deleted');
-      }),
-    );
+      });
+    });
+  }
+
+  private async offerToRemoveUnreadable() {
+    const { dialogs, library, locks } = this.app;
+    const bytesByProject = library.unreadableBytes();
+    if (bytesByProject.size === 0) return;
+    const bytes = [...bytesByProject.values()].reduce((sum, some) => sum + some);
+    const confirmed = await dialogs.confirm({
+      title: 'Delete files that cannot be opened?',
+      message: `They take up ${formatMegabytes(bytes)}. Deleting them cannot be undone.`,
+      confirmLabel: 'Delete',
+      cancelLabel: 'Keep',
+      danger: true,
+    });
+    const ids = [...bytesByProject.keys()];
+    if (confirmed) await locks.authorised(ids, 'Delete damaged files', () => library.removeUnreadable(ids));
   }
 }

@@ -7,7 +7,7 @@ import {
   type ComponentProps,
   type ComponentRef,
 } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { MAX_TEXT_SCALE, Text, textStyle } from './Text';
 import { measure, radius, space, useColors, useIsDark } from './theme';
 
@@ -23,8 +23,8 @@ export function TextField({ ref, label, hint, error, autoFocus, onBlur, style, .
   const input = useRef<Input>(null);
   useImperativeHandle(ref, () => input.current as Input);
   useEffect(() => {
-    // A moment late, so that a sheet can first note which control to give the focus back to.
-    if (autoFocus) queueMicrotask(() => input.current?.focus());
+    // A moment late in a browser, so that a sheet can first note which control to give the focus back to.
+    if (autoFocus && Platform.OS === 'web') queueMicrotask(() => input.current?.focus());
   }, [autoFocus]);
 
   const colors = useColors();
@@ -40,6 +40,7 @@ export function TextField({ ref, label, hint, error, autoFocus, onBlur, style, .
       </Text>
       <TextInput
         ref={input}
+        autoFocus={autoFocus && Platform.OS !== 'web'}
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={message ? messageId : undefined}
