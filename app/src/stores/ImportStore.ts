@@ -1,10 +1,10 @@
+import { listed } from '../domain/listed';
 import { countOf } from '../domain/wording';
 import type { PickedFile } from '../ports/Pickers';
 import type { ImportResult } from '../transfer/import/importFiles';
 import type { Core } from './createStores';
 
 const FAILED = "Couldn't import; try again";
-const MOST_NAMES = 100;
 
 export class ImportStore {
   /** One import at a time, so that each sees what the one before it added. */
@@ -57,11 +57,10 @@ export class ImportStore {
       this.app.notices.info(summary);
       return;
     }
-    const unnamed = refused.length - MOST_NAMES;
+
     this.app.dialogs.report(`Couldn't import ${countOf(refused.length, 'file')}`, [
       ...(added + duplicates > 0 ? [`${summary}.`] : []),
-      ...refused.slice(0, MOST_NAMES).map(({ name, reason }) => `${name}: ${reason}`),
-      ...(unnamed > 0 ? [`And ${unnamed.toLocaleString()} more.`] : []),
+      ...listed(refused.map(({ name, reason }) => `${name}: ${reason}`)),
     ]);
   }
 }
