@@ -80,6 +80,7 @@ function pickedInPlace(uri: string, name?: string | null): PickedFile {
 function pickedCopy(uri: string, name?: string | null): PickedFile {
   return {
     ...pickedInPlace(uri, name),
+    isCopied: true,
     // Each takes a new object, since one that has been moved points at its new place.
     bringTo: (path) => moveTo(new File(uri), fileAt(path)),
     release: () => remove(new File(uri)),

@@ -1,7 +1,6 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { backupFormSchema } from '../../domain/passphrase';
 import { countOf } from '../../domain/wording';
@@ -23,12 +22,8 @@ export const BackupSheet = observer(function BackupSheet({ onClose }: { onClose:
   });
   const { field: protect } = useController({ control, name: 'protect' });
 
-  // On iOS the sheet would cover the system's picker. It comes back as it was if the user cancels there.
-  const [isAside, setAside] = useState(false);
   const submit = handleSubmit(async ({ passphrase }) => {
-    setAside(true);
     if (await backups.start(passphrase)) onClose();
-    else setAside(false);
   });
   const start = () => {
     if (!formState.isSubmitting) void submit();
@@ -41,7 +36,6 @@ export const BackupSheet = observer(function BackupSheet({ onClose }: { onClose:
     autoComplete: 'new-password',
   } as const;
 
-  if (isAside) return null;
   return (
     <FormSheet
       title="Back up everything"
