@@ -19,6 +19,15 @@ async function clippedShare(photo) {
   return levels.reduce((count, level) => count + Number(level < 3 || level > 252), 0) / levels.length;
 }
 
+/** Makes one method fail in the camera's workers, as it would if memory ran out. */
+async function exhaustMemory(page, ...method) {
+  for (const worker of page.workers().filter((one) => one.url().includes('darkroom'))) {
+    await worker.evaluate(([type, name]) => {
+      self[type].prototype[name] = () => new ArrayBuffer(Infinity);
+    }, method);
+  }
+}
+
 async function openWithPremium(app) {
   await makePremium(app);
   await app.createProject('Kitchen');
@@ -84,15 +93,33 @@ test('a failed fusion keeps the middle frame as a plain photo', async ({ app, pa
   await app.press('Manual');
   await page.getByRole('slider').press('ArrowRight');
   const plain = await takePhoto(app);
-  // As when memory runs out.
-  for (const worker of page.workers().filter((one) => one.url().includes('darkroom'))) {
-    await worker.evaluate(() => {
-      OffscreenCanvasRenderingContext2D.prototype.getImageData = () => new ArrayBuffer(Infinity);
-    });
-  }
+  await exhaustMemory(page, 'OffscreenCanvasRenderingContext2D', 'getImageData');
   await app.press('HDR');
   const kept = await takePhoto(app);
   await expect(app.text(/it is a plain photo/)).toBeVisible();
   expect(Math.abs((await brightness(kept)) - (await brightness(plain)))).toBeLessThan(5);
   expect(await app.storedFiles('pending/')).toEqual([]);
+});
+
+test.describe('a camera that misbehaves', () => {
+  test.use({ expectedConsole: /Array ?buffer/i });
+
+  test('a failed shot leaves the light off, and an ignored control returns to Auto', async ({
+    app,
+    page,
+  }) => {
+    await openWithPremium(app);
+    await app.shoot();
+    await exhaustMemory(page, 'VideoFrame', 'allocationSize');
+    await app.press('Flash', 'HDR', 'Take photo');
+    await expect(app.text("Couldn't save; try again")).toBeVisible();
+    const track = await page.locator('video').evaluateHandle((video) => video.srcObject.getTracks()[0]);
+    expect(await track.evaluate((one) => one.getSettings().torch)).toBe(false);
+
+    await track.evaluate((one) => void (one.applyConstraints = async () => undefined));
+    await app.press('Manual');
+    await page.getByRole('slider').press('End');
+    await expect(app.text(/back on Auto/)).toBeVisible();
+    await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '0.0 EV');
+  });
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import fs from 'node:fs';
 import path from 'node:path';
+import { StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { UnreadableMediaError } from '../src/domain/errors';
 import { filesUnder } from './standIns/nodeFiles';
@@ -229,6 +230,17 @@ describe('failures', () => {
     await holds(ports, project, 2);
   });
 
+  test('a busy microphone is mentioned, even after that one notice', async () => {
+    const silent = tampering((session) => ({
+      startRecording: async (request) => ({ ...(await session.startRecording(request)), hasAudio: false }),
+    }));
+    await openCamera({
+      prepare: (app) => app.library.settings.update({ microphoneNoticeShown: true }).then(() => silent(app)),
+    });
+    await record();
+    await screen.findByText(/microphone is in use/);
+  });
+
   test('the timer never runs without a recording', async () => {
     await openCamera({ prepare: tampering(() => ({ startRecording: refuse })) });
     await press('Video');
@@ -347,14 +359,23 @@ describe('controls for everyone', () => {
     expect(ports.deviceLock.prompts).toBe(0);
   });
 
-  test('"Shoot again" shows the earlier photo until it is hidden or its project locks', async () => {
+  test('"Shoot again" turns the earlier photo with the phone, until it is hidden or its project locks', async () => {
     const { ports } = await openCamera({ photos: 1, locked: true });
     await press('Close camera');
     await press(/^Receipts, /);
     await press(/^Photo, /);
     await press('Shoot again');
     await find('Earlier photo');
-    await screen.findByTestId('media-shown');
+    const { width, height } = StyleSheet.flatten((await screen.findByTestId('media-shown')).props.style);
+    await act(() => ports.camera.running[0].onOrientation(90));
+    expect(screen.getByTestId('media-shown')).toHaveStyle({ width: height, height: width });
+
+    // Android reports its permission prompt as the background.
+    jest.spyOn(ports.camera, 'requestAccess').mockImplementationOnce(async () => {
+      ports.lifecycle.enter('background', 'active');
+      return true;
+    });
+    await press('Video');
     await press('Earlier photo');
     expect(screen.queryByTestId('media-shown')).toBeNull();
     await press('Earlier photo');

@@ -27,10 +27,25 @@ export const LiveView = observer(function LiveView({ overlay }: { overlay: Media
   );
   useEffect(() => () => viewfinder.connect(null), [viewfinder]);
 
+  const place = useFramePlace(viewfinder.aspectRatio);
+  const { width, height } = place;
+  const sizeAsHeld = viewfinder.orientation % 180 ? { width: height, height: width } : { width, height };
+
   return (
-    <View style={[styles.frame, useFramePlace(viewfinder.aspectRatio)]}>
+    <View style={[styles.frame, place]}>
       <ports.camera.Preview setup={viewfinder.setup} {...listeners} />
-      {overlay && <MediaImage item={overlay} file="shown" contentFit="contain" style={styles.overlay} />}
+      {overlay && (
+        <View style={styles.centre}>
+          <Upright>
+            <MediaImage
+              item={overlay}
+              file="shown"
+              contentFit="contain"
+              style={[styles.overlay, sizeAsHeld]}
+            />
+          </Upright>
+        </View>
+      )}
       {settings.current.cameraGrid && (
         <View testID="camera-grid" style={StyleSheet.absoluteFill}>
           <View style={[styles.thirds, styles.columns]} />
@@ -56,7 +71,7 @@ export const LiveView = observer(function LiveView({ overlay }: { overlay: Media
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', alignSelf: 'center', overflow: 'hidden' },
-  overlay: { position: 'absolute', inset: 0, opacity: 0.35 },
+  overlay: { opacity: 0.35 },
   thirds: { position: 'absolute', borderColor: 'rgba(255, 255, 255, 0.55)' },
   columns: { left: '33.3%', width: '33.4%', height: '100%', borderLeftWidth: 1, borderRightWidth: 1 },
   rows: { top: '33.3%', height: '33.4%', width: '100%', borderTopWidth: 1, borderBottomWidth: 1 },

@@ -36,7 +36,7 @@ export class CaptureStore {
     this.controls = new CameraControls(app.plan);
     this.viewfinder = new Viewfinder(app, this.controls);
     this.disk = new DiskWatch(app.ports.files);
-    this.clip = new ClipRecorder(app, this.disk);
+    this.clip = new ClipRecorder(app, this.disk, this.viewfinder);
     this.last = new LastCapture(app.library, this.viewfinder, this);
     makeAutoObservable<this, 'app' | 'failure'>(this, { app: false, failure: observableRef });
   }

@@ -3,6 +3,7 @@ import { UserError } from '../../domain/errors';
 import type { CameraSession, Recording } from '../../ports/Camera';
 import type { Core } from '../createStores';
 import type { DiskWatch } from './DiskWatch';
+import type { Viewfinder } from './Viewfinder';
 
 export type ClipEnding = 'asked' | 'interrupted' | 'diskFull';
 
@@ -28,6 +29,7 @@ export class ClipRecorder {
   constructor(
     private app: Core,
     private disk: DiskWatch,
+    private viewfinder: Viewfinder,
   ) {
     makeAutoObservable<this, 'app'>(this, { app: false });
   }
@@ -80,10 +82,14 @@ export class ClipRecorder {
     return inTime(finished).catch(() => ending);
   }
 
+  /** Someone who refused the microphone hears of it once. Anyone else expects sound, and hears each time. */
   private mentionSilence() {
     const { notices, settings } = this.app;
-    if (settings.current.microphoneNoticeShown) return;
-    notices.info("Recording without sound, because the app can't use the microphone.");
-    settings.change({ microphoneNoticeShown: true });
+    if (this.viewfinder.setup.audio) {
+      notices.info('Recording without sound, because the microphone is in use or missing.');
+    } else if (!settings.current.microphoneNoticeShown) {
+      notices.info("Recording without sound, because the app can't use the microphone.");
+      settings.change({ microphoneNoticeShown: true });
+    }
   }
 }

@@ -106,6 +106,7 @@ export class Viewfinder {
         this.access[device] = granted;
         if (device === 'camera') this.problem = granted ? null : 'denied';
       });
-    this.app.ports.camera.requestAccess(device).then(settle, () => settle(false));
+    const { locks, ports } = this.app;
+    locks.whilePrompt(() => ports.camera.requestAccess(device)).then(settle, () => settle(false));
   }
 }

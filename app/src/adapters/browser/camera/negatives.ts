@@ -54,9 +54,13 @@ async function takeApart(frame: VideoFrame & { rotation?: number; flip?: boolean
     rotation,
     flip,
   };
-  const pixels = bufferOf(frame.allocationSize(options));
-  await frame.copyTo(pixels, options).finally(() => frame.close());
-  return { pixels, init };
+  try {
+    const pixels = bufferOf(frame.allocationSize(options));
+    await frame.copyTo(pixels, options);
+    return { pixels, init };
+  } finally {
+    frame.close();
+  }
 }
 
 export async function copyOut(frame: VideoFrame): Promise<VideoFrame> {

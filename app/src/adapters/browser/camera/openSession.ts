@@ -58,11 +58,14 @@ export async function openSession({ devices, files, darkroom }: Parts, setup: Ca
   /** Hands over the frames as soon as it has them, then puts the camera back as it was. */
   async function expose(request: PhotoRequest, deliver: (negatives: [Negative, ...Negative[]]) => void) {
     const lit = request.flash === 'on' || (request.flash === 'auto' && looksDim(video));
-    if (lit) await controls.setTorch(true).then(() => settle(video), console.warn);
-    const frame = new VideoFrame(video);
-    deliver(setup.hdr ? [await darkroom.setAside(frame, request), ...(await bracket(request))] : [frame]);
-    if (lit) await controls.setTorch(false);
-    if (setup.hdr) await controls.setExposure(exposure).then(() => settle(video));
+    try {
+      if (lit) await controls.setTorch(true).then(() => settle(video), console.warn);
+      const frame = new VideoFrame(video);
+      deliver(setup.hdr ? [await darkroom.setAside(frame, request), ...(await bracket(request))] : [frame]);
+    } finally {
+      if (lit) await controls.setTorch(false).catch(console.warn);
+      if (setup.hdr) await controls.setExposure(exposure).then(() => settle(video), console.warn);
+    }
   }
 
   const session: CameraSession = {

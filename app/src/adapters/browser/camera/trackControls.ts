@@ -12,7 +12,7 @@ type Capabilities = MediaTrackCapabilities &
     torch?: boolean;
   };
 
-export type Controls = Partial<
+type Controls = Partial<
   Record<Numeric, number> & {
     exposureMode: string;
     focusMode: string;
@@ -23,6 +23,7 @@ export type Controls = Partial<
 
 /** `exposureTime` counts in these. */
 export const TICKS_PER_SEC = 10_000;
+const EV_TOLERANCE = 0.05;
 
 /** Phones count zoom from 1, and webcams from 100 or so. */
 const plainZoom = ({ zoom }: Capabilities) => Math.max(1, zoom?.min ?? 1);
@@ -70,24 +71,25 @@ export function trackControls(track: MediaStreamTrack) {
     /** From 0 to 1 across the frame. */
     focusAt: (point: Point) => apply({ focusMode: 'single-shot', pointsOfInterest: [point] }),
 
+    /** A browser may skip a constraint without a word, so each is read back. */
     async setExposure(exposure: ManualExposure | null): Promise<ManualExposure | null> {
       if (exposure?.iso && exposure.shutterSec) {
         const exposureTime = nearest('exposureTime', exposure.shutterSec * TICKS_PER_SEC);
         await apply({ exposureMode: 'manual', iso: nearest('iso', exposure.iso), exposureTime });
         const applied: Controls = track.getSettings();
-        // A browser may skip an advanced constraint without a word.
         if (applied.exposureMode !== 'manual' || !applied.iso || !applied.exposureTime) {
           throw new Error('The camera kept its automatic exposure');
         }
         return { iso: applied.iso, shutterSec: applied.exposureTime / TICKS_PER_SEC, evBias: 0 };
       }
+      const asked = nearest('exposureCompensation', exposure?.evBias ?? 0);
       await apply({
         ...(capabilities.exposureMode?.includes('continuous') && { exposureMode: 'continuous' }),
-        ...(capabilities.exposureCompensation && {
-          exposureCompensation: nearest('exposureCompensation', exposure?.evBias ?? 0),
-        }),
+        ...(capabilities.exposureCompensation && { exposureCompensation: asked }),
       });
       const { exposureCompensation = 0 }: Controls = track.getSettings();
+      if (Math.abs(exposureCompensation - asked) > EV_TOLERANCE)
+        throw new Error('The camera kept its compensation');
       const evBias = Number(exposureCompensation.toFixed(2));
       return exposure && evBias !== 0 ? { iso: null, shutterSec: null, evBias } : null;
     },
