@@ -157,7 +157,11 @@ test('with the quota used up, saving fails with a message, and deleting makes ro
   await app.open();
   await app.press('Settings', 'Video');
   await fillDatabaseLog(app);
-  await app.press('Back', 'Kitchen, 1 item', 'Select', 'Select all', 'Delete', 'Delete');
+  await app.press('Back', 'Kitchen, 1 item', 'Select', 'Select all');
+  await app.control('Select none').waitFor();
+  await app.press('Delete');
+  await app.text('Delete this item?').waitFor();
+  await app.press('Delete');
   await expect(app.text('No photos yet')).toBeVisible();
   await session.send('Storage.overrideQuotaForOrigin', { origin });
   await app.press('Open camera', 'Photo');
