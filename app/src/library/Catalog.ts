@@ -24,6 +24,7 @@ export class Catalog {
   private summaries = new Map<string, ProjectSummary>();
   private staleTotals = new Set<string>();
   private staleSummaries = new Set<string>();
+  private owed = new Set<() => Promise<void>>();
   private turns = pLimit(1);
   private closing = new AbortController();
 
@@ -89,7 +90,17 @@ export class Catalog {
   /** Runs a change of rows and files while no other runs. It must not wait for another change. */
   change<T>(task: () => Promise<T>): Promise<T> {
     if (this.signal.aborted) return Promise.reject(new Error('The library is closed'));
-    return this.turns(() => task().finally(() => this.publish()));
+    return this.turns(async () => {
+      for (const write of this.owed) await bestEffort(this.insistOn(write));
+      return task().finally(() => this.publish());
+    });
+  }
+
+  /** Inside a change: makes a write that, for as long as it fails, is tried again before each later change. */
+  async insistOn(write: () => Promise<void>): Promise<void> {
+    this.owed.add(write);
+    await write();
+    this.owed.delete(write);
   }
 
   /** Refuses new changes, and waits for those that were already asked for. */

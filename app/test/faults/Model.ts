@@ -59,7 +59,10 @@ export class Model {
       items.filter(({ id }) => !this.items.has(id)),
       [],
     );
-    assert.ok(new Set(this.together.map(placeOf)).size <= 1, 'A stopped job was left half done');
+    assert.ok(
+      new Set(this.together.map(({ id, place }) => placeOf(id) === place)).size <= 1,
+      'A stopped job was left half done',
+    );
   }
 
   /** Holds after a restart. */

@@ -29,7 +29,7 @@ async function attempt(allow, task) {
 
 async function relocate({ model, state }, ids, place, task) {
   await attempt((certain) => ids.forEach((id) => model.allowPlace(id, place, certain)), task).finally(() => {
-    if (state.stopped) model.together = ids;
+    if (state.stopped) model.together = ids.map((id) => ({ id, place }));
   });
 }
 

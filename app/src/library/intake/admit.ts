@@ -22,7 +22,7 @@ export async function describe(
 
 /** The file leaves the pending folder last, so until all is done it marks the work for the next start. */
 export async function admit(
-  { files, database, arriving }: Parts,
+  { files, database, catalog, arriving }: Parts,
   staged: Staged,
   item: ItemDocument,
 ): Promise<void> {
@@ -32,10 +32,10 @@ export async function admit(
     await files.move(staged.filePath, item.filePath);
   } catch {
     // Both row and file are safe, so the item is shown from where it is until it can be moved.
-    await database.items.update(await database.items.byIds([item.id]), () => ({
-      filePath: staged.filePath,
-      unsettled: true,
-    }));
+    await catalog.insistOn(async () => {
+      const rows = await database.items.byIds([item.id]);
+      await database.items.update(rows, () => ({ filePath: staged.filePath, unsettled: true }));
+    });
   }
 }
 
