@@ -1,5 +1,6 @@
 export type SqlValue = string | number | null;
 
+/** Await each call before the next. */
 export interface SqlConnection {
   /** Any number of statements, without parameters. */
   exec(statements: string): Promise<void>;

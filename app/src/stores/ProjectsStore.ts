@@ -16,7 +16,7 @@ export class ProjectsStore {
     private plan: { isPremium: boolean },
   ) {
     this.stored = mirror(app.library.projects.all$);
-    makeObservable(this, { all: computed, active: computed });
+    makeObservable(this, { all: computed, active: computed, count: computed, lastUsedId: computed });
   }
 
   /** In the user's order, archived ones included. */
@@ -29,9 +29,14 @@ export class ProjectsStore {
   }
 
   /** The project that Camera opens with. */
-  get lastUsed(): ProjectSummary | undefined {
+  get lastUsedId(): string | undefined {
     const { lastProjectId } = this.app.settings.current;
-    return this.active.find(({ id }) => id === lastProjectId) ?? sortProjects(this.active, 'lastUsed')[0];
+    const active = this.stored.get().filter((project) => !project.archived);
+    return (active.find(({ id }) => id === lastProjectId) ?? sortProjects(active, 'lastUsed')[0])?.id;
+  }
+
+  get count(): number {
+    return this.stored.get().length;
   }
 
   get itemCount(): number {
@@ -39,7 +44,7 @@ export class ProjectsStore {
   }
 
   get mayCreate(): boolean {
-    return mayCreateProject(this.plan.isPremium, this.stored.get().length);
+    return mayCreateProject(this.plan.isPremium, this.count);
   }
 
   find(id: string): ProjectSummary | undefined {

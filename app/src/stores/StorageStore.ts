@@ -29,7 +29,7 @@ export class StorageStore {
     const { dialogs, jobs, library, locks, notices, projects } = this.app;
     const confirmed = await dialogs.confirm({
       title: 'Delete all data?',
-      message: `This deletes ${countOf(projects.all.length, 'project')}, ${countOf(projects.itemCount, 'item')} and your settings from this device. It cannot be undone. Your account and purchase stay.`,
+      message: `This deletes ${countOf(projects.count, 'project')}, ${countOf(projects.itemCount, 'item')} and your settings from this device. It cannot be undone. Your account and purchase stay.`,
       confirmLabel: 'Delete',
       danger: true,
       typed: 'DELETE',

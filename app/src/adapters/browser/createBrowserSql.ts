@@ -1,8 +1,13 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 import { defer, firstValueFrom, retry } from 'rxjs';
 import { readAll } from '../../formats/readAll';
 import type { Files } from '../../ports/Files';
-import type { Sql, SqlConnection } from '../../ports/Sql';
+import type { Sql, SqlConnection, SqlValue } from '../../ports/Sql';
 
 const NAME = 'library.db';
 /** Where expo-sqlite's web build keeps the database and its log, under random names. */
@@ -36,6 +41,8 @@ function connect(): Promise<SQLiteDatabase> {
 function renewing(first: SQLiteDatabase): SqlConnection {
   let database: SQLiteDatabase | null = first;
   const settings = new Set<string>();
+  // Preparing a write compiles its triggers, and costs two more trips to the worker.
+  const prepared = new Map<string, SQLiteStatement>();
 
   async function run<T>(call: (current: SQLiteDatabase) => Promise<T>): Promise<T> {
     try {
@@ -47,6 +54,7 @@ function renewing(first: SQLiteDatabase): SqlConnection {
     } catch (failure) {
       await Promise.allSettled([database?.closeAsync()]);
       database = null;
+      prepared.clear();
       throw failure;
     }
   }
@@ -56,7 +64,12 @@ function renewing(first: SQLiteDatabase): SqlConnection {
       await run((current) => current.execAsync(statements));
       if (/^\s*PRAGMA \w+ =/.test(statements)) settings.add(statements);
     },
-    all: (statement, parameters = []) => run((current) => current.getAllAsync(statement, parameters)),
+    all: <Row>(source: string, parameters: SqlValue[] = []) =>
+      run(async (current) => {
+        const statement = prepared.get(source) ?? (await current.prepareAsync(source));
+        prepared.set(source, statement);
+        return (await statement.executeAsync<Row>(parameters)).getAllAsync();
+      }),
     close: async () => database?.closeAsync(),
   };
 }

@@ -21,8 +21,8 @@ export const CameraScreen = observer(function CameraScreen({ navigation, route }
   const { viewfinder } = capture;
   const focused = useIsFocused();
   const asks = settings.current.projectChoice === 'ask';
-  const projectId = route.params?.projectId ?? (asks ? undefined : projects.lastUsed?.id);
-  const hasProjects = projects.all.length > 0;
+  const projectId = route.params?.projectId ?? (asks ? undefined : projects.lastUsedId);
+  const hasProjects = projects.count > 0;
   const [choosing, setChoosing] = useState(hasProjects && !projectId);
   const overlayId = route.params?.overlayId;
   const overlay = useOverlay(overlayId);

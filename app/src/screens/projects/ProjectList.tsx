@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useStores } from '../../stores/useStores';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
+import { useHeldWhileHidden } from '../shared/useHeldWhileHidden';
 import { HomeList } from './HomeList';
 import { ProjectRow } from './ProjectRow';
 
@@ -19,11 +20,12 @@ const ARCHIVE_TOGGLE = { id: 'archive' };
 export const ProjectList = observer(function ProjectList({ onOptions, bottomInset }: Props) {
   const { projects } = useStores();
   const [expanded, setExpanded] = useState(false);
-  const archived = projects.all.filter((project) => project.archived);
+  const all = useHeldWhileHidden(() => projects.all);
+  const archived = all.filter((project) => project.archived);
   const archive = archived.length === 0 ? [] : [ARCHIVE_TOGGLE, ...(expanded ? archived : [])];
   return (
     <HomeList<typeof ARCHIVE_TOGGLE | (typeof archived)[number]>
-      entries={[...projects.active, ...archive]}
+      entries={[...all.filter((project) => !project.archived), ...archive]}
       bottomInset={bottomInset}
       render={(entry) =>
         'name' in entry ? (

@@ -35,8 +35,8 @@ export const ProjectsScreen = observer(function ProjectsScreen({ navigation }: S
   const hasRoom = useProjectLimit();
   const [searching, setSearching] = useState(false);
   const [sheet, setSheet] = useState<OpenSheet>(null);
-  const project = projects.find(sheet?.projectId ?? '');
-  const hasProjects = projects.all.length > 0;
+  const project = sheet?.projectId ? projects.find(sheet.projectId) : undefined;
+  const hasProjects = projects.count > 0;
 
   const close = () => setSheet(null);
   const showOptions = useCallback((projectId: string) => setSheet({ kind: 'options', projectId }), []);

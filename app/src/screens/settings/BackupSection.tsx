@@ -52,7 +52,7 @@ export const BackupSection = observer(function BackupSection() {
         <Row
           label="Back up"
           tone="link"
-          disabled={backups.busy || projects.all.length === 0}
+          disabled={backups.busy || projects.count === 0}
           onPress={() => setAsking(true)}
         />
         <Row label="Restore backup" tone="link" disabled={backups.busy} onPress={() => backups.restore()} />

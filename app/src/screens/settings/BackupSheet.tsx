@@ -45,7 +45,7 @@ export const BackupSheet = observer(function BackupSheet({ onClose }: { onClose:
       onSubmit={start}
     >
       <Text tone="secondary">
-        {`Saves ${countOf(projects.all.length, 'project')} and ${countOf(projects.itemCount, 'item')} as one file, in a place that you choose.`}
+        {`Saves ${countOf(projects.count, 'project')} and ${countOf(projects.itemCount, 'item')} as one file, in a place that you choose.`}
       </Text>
       <Section footnote={backups.needsPassphrase ? REQUIRED : OPTIONAL}>
         <SwitchRow

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
+import { computedStruct, makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
 import type { ProjectSummary } from '../../domain/project';
 import type { MediaFacts, Staged } from '../../library/Library';
 import type { Core } from '../createStores';
@@ -29,6 +29,7 @@ export class CaptureStore {
   readonly countdown = new Countdown();
   shotsFired = 0;
   private activeProjectId: string | null = null;
+  private shotsSinceAimed = 0;
   private underWay = { capturing: 0, unsaved: 0 };
   private failure: Notice | null = null;
 
@@ -38,7 +39,11 @@ export class CaptureStore {
     this.disk = new DiskWatch(app.ports.files);
     this.clip = new ClipRecorder(app, this.disk, this.viewfinder);
     this.last = new LastCapture(app.library, this.viewfinder, this);
-    makeAutoObservable<this, 'app' | 'failure'>(this, { app: false, failure: observableRef });
+    makeAutoObservable<this, 'app' | 'failure'>(this, {
+      app: false,
+      failure: observableRef,
+      project: computedStruct,
+    });
   }
 
   /** Returns a function that stops it. */
@@ -67,8 +72,19 @@ export class CaptureStore {
     return this.failure && this.failure === this.app.notices.current ? 'error' : 'idle';
   }
 
-  get project(): ProjectSummary | undefined {
+  private get summary(): ProjectSummary | undefined {
     return this.activeProjectId ? this.app.projects.find(this.activeProjectId) : undefined;
+  }
+
+  /** Without what each save changes, so that a save does not redraw the controls. */
+  get project() {
+    if (!this.summary) return undefined;
+    const { id, name, color, locked } = this.summary;
+    return { id, name, color, locked };
+  }
+
+  get coverId(): string | undefined {
+    return this.summary?.cover?.id;
   }
 
   /** While this holds, the project, the mode and the camera cannot change. */
@@ -95,6 +111,7 @@ export class CaptureStore {
 
   aimAt(projectId: string | null) {
     this.activeProjectId = projectId;
+    this.shotsSinceAimed = 0;
   }
 
   pressShutter() {
@@ -110,7 +127,7 @@ export class CaptureStore {
     // Neither is worth a message of its own: a shot that cannot be saved says so.
     void Promise.allSettled([
       this.shotsFired++ === 0 && ports.files.requestPersistence(),
-      this.underWay.capturing === 0 && library.projects.markUsed(project.id),
+      this.shotsSinceAimed++ === 0 && library.projects.markUsed(project.id),
     ]);
     this.during('unsaved', this.capture(viewfinder.live, project.id)).catch((failure: unknown) => {
       notices.fail(failure, "Couldn't save; try again");

@@ -1,6 +1,5 @@
 import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
 import type { MediaItem } from '../../domain/media';
-import type { ProjectSummary } from '../../domain/project';
 import type { Library } from '../../library/Library';
 import type { Viewfinder } from './Viewfinder';
 
@@ -16,7 +15,7 @@ export class LastCapture {
   constructor(
     private library: Library,
     private viewfinder: Viewfinder,
-    private aim: { project: ProjectSummary | undefined },
+    private aim: { project: { id: string } | undefined; coverId: string | undefined },
   ) {
     makeAutoObservable<this, 'library' | 'aim' | 'visitShots'>(this, {
       library: false,
@@ -42,7 +41,7 @@ export class LastCapture {
 
   /** A locked project has no cover, so nothing from before this visit is offered. */
   get mediaId(): string | undefined {
-    return this.visitShots[0] ?? this.aim.project?.cover?.id;
+    return this.visitShots[0] ?? this.aim.coverId;
   }
 
   get thumbnail(): MediaItem | null {
