@@ -12,12 +12,21 @@ function findChromium(): string {
   return found;
 }
 
+const FEATURES_THAT_CALL_OUT =
+  'AimEnabled,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch';
+/** Each new window would load these as pages of their own. */
+const ADDRESS_BAR_FEATURES = 'WebUIOmniboxPopup,WebUIOmniboxAimPopup';
+
+const QUIET = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--disable-quic',
+  '--no-first-run',
+  // This replaces Playwright's own list.
+  `--disable-features=${FEATURES_THAT_CALL_OUT},${ADDRESS_BAR_FEATURES},PaintHolding,LensOverlay`,
+];
+
 export function chromiumOptions(extraArguments: string[] = []) {
-  const offline = [
-    '--disable-background-networking',
-    '--disable-component-update',
-    '--disable-sync',
-    '--disable-quic',
-  ];
-  return { executablePath: findChromium(), args: [...offline, '--no-first-run', ...extraArguments] };
+  return { executablePath: findChromium(), args: [...QUIET, ...extraArguments] };
 }

@@ -14,15 +14,15 @@ function parsed<Output>(parse: (typed: string) => Output) {
   return v.pipe(
     v.string(),
     v.maxLength(MAX_FIELD_LENGTH, 'That is too long.'),
-    v.rawTransform(({ dataset, addIssue, NEVER }) => {
+    v.rawCheck(({ dataset, addIssue }) => {
       try {
-        return parse(dataset.value);
+        if (!dataset.issues) parse(dataset.value);
       } catch (failure) {
         if (!(failure instanceof UserError)) throw failure;
         addIssue({ message: failure.message });
-        return NEVER;
       }
     }),
+    v.transform(parse),
   );
 }
 

@@ -59,8 +59,7 @@ export function DrawingView({ drawing: { width, height, layers }, scale, items, 
             return (
               <Text
                 key={index}
-                x={layer.x}
-                y={layer.y}
+                transform={`translate(${layer.x} ${layer.y})`}
                 fill={layer.color}
                 fontFamily={SYSTEM_FONT}
                 fontSize={layer.size}

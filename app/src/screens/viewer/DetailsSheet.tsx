@@ -61,7 +61,7 @@ export function DetailsSheet({ item, items, place, beside, onUnsaved, onClose }:
 
   const submit = handleSubmit(async (details) => {
     // Taken first, since a corrected date changes the order.
-    const next = items.at(items.index + 1);
+    const next = await items.next();
     await library.items.annotate(item.id, details);
     if (next && !next.amount && details.amount && !item.amount) {
       items.follow(next.id);

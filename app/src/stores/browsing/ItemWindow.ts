@@ -55,6 +55,11 @@ export class ItemWindow {
     return this.items.get(index);
   }
 
+  async next(): Promise<MediaItem | null | undefined> {
+    const index = this.index + 1;
+    return this.at(index) ?? (await this.sequence?.slice(index, index + 1))?.[0];
+  }
+
   moveTo(index: number, reach = this.reach) {
     // Following an item means never standing on a place that has not loaded.
     if (this.followedId && !this.at(index)) return;
@@ -88,8 +93,9 @@ export class ItemWindow {
     const found = followedId ? await sequence.indexOf(followedId) : null;
     const index = Math.max(0, Math.min(found ?? this.index, sequence.count - 1));
     const loaded = await fetchRange(sequence, ...this.rangeAround(index, sequence));
-    const shifted = found !== null && loaded.some(([at, { id }]) => at === index && id !== followedId);
-    if (shifted || followedId !== this.followedId) {
+    // Meanwhile the user may have moved on, or items may have arrived.
+    const [followedAt] = loaded.find(([, { id }]) => id === this.followedId) ?? [];
+    if (followedAt === undefined && (found !== null || followedId !== this.followedId)) {
       this.refresh();
       return;
     }
@@ -97,7 +103,7 @@ export class ItemWindow {
       this.sequence = sequence;
       this.failure = null;
       this.items.replace(keepingUnchanged(loaded, this.items.values()));
-      this.moveTo(followedId ? index : this.index);
+      this.moveTo(followedId ? (followedAt ?? index) : this.index);
     });
   }
 

@@ -9,7 +9,7 @@ test('a photo and a clip pass through their states in order, also when the camer
   const ports = testPorts();
   const persist = jest.spyOn(ports.files, 'requestPersistence');
   const library = await openLibrary(ports, () => undefined);
-  const { capture } = createStores(ports, library);
+  const { capture, projects } = createStores(ports, library);
   const states = [];
   const stops = [capture.start(), capture.viewfinder.show(), autorun(() => states.push(capture.status))];
   capture.aimAt((await addProject({ library, ports }, 'Deck')).id);
@@ -33,7 +33,7 @@ test('a photo and a clip pass through their states in order, also when the camer
     if (mode === 'video') capture.viewfinder.connect(null);
     await when(() => capture.status === 'idle');
   }
-  const { itemCount } = capture.project;
+  const { itemCount } = projects;
   stops.forEach((stop) => stop());
   await library.close();
 

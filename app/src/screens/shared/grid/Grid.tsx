@@ -8,7 +8,7 @@ import {
   type ComponentRef,
   type Ref,
 } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { clamp } from '../../../domain/geometry';
 import { formatMonth } from '../../../domain/wording';
@@ -51,7 +51,9 @@ export const Grid = observer(function Grid({ ref, items, selection, onOpen }: Pr
   const offset = clamp(view.offset, 0, maxOffset);
   const pinned = layout.monthAt(offset);
 
-  function follow(y: number) {
+  function follow({ contentOffset: { y }, layoutMeasurement }: NativeScrollEvent) {
+    // In a browser, a grid that another screen has just covered reports that it is at the top.
+    if (layoutMeasurement.height === 0) return;
     exactOffset.set(y);
     const moved = Math.abs(y - view.offset);
     if (moved > layout.tile / 2 || layout.monthAt(y) !== pinned)
@@ -99,7 +101,7 @@ export const Grid = observer(function Grid({ ref, items, selection, onOpen }: Pr
         testID="grid"
         scrollEventThrottle={1}
         showsVerticalScrollIndicator={false}
-        onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent }) => follow(nativeEvent)}
         contentContainerStyle={{ height: layout.height }}
       >
         {[...headers, ...rows]
