@@ -83,6 +83,8 @@ export interface Camera {
   /** Fills its parent and shows the whole frame. The camera runs while this is mounted. */
   Preview: ComponentType<PreviewProps>;
   clipFormat: 'mp4' | 'mov' | 'webm';
+  /** Starts the camera just ahead of its `Preview`, where that is quicker. Resolves in a moment, whatever happens. */
+  wake?(): Promise<void>;
   /** Asks the user if they have not yet answered. */
   requestAccess(device: 'camera' | 'microphone'): Promise<boolean>;
   /** False where an app cannot open the system's permission settings, as in a browser. */

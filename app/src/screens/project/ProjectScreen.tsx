@@ -28,6 +28,7 @@ import { ProjectEditor } from '../shared/ProjectEditor';
 import { ProjectMenu } from '../shared/ProjectMenu';
 import type { ScreenProps } from '../shared/routes';
 import { useNavigator } from '../shared/useNavigator';
+import { useOpenCamera } from '../shared/useOpenCamera';
 import { DropZone } from './DropZone';
 import { ExportSheet } from './ExportSheet';
 import { MonthSheet } from './MonthSheet';
@@ -61,7 +62,7 @@ const ProjectDetail = observer(function ProjectDetail({ project }: { project: Pr
     ({ id }: MediaItem) => navigator.navigate('Viewer', { projectId, mediaId: id }),
     [navigator, projectId],
   );
-  const openCamera = () => navigator.navigate('Camera', { projectId });
+  const openCamera = useOpenCamera({ projectId });
   const importFiles = () => void imports.pick(projectId);
   const exportAll = () =>
     notices.watch(library.items.ids(projectId).then((ids) => setExported({ projectId, ids })));

@@ -19,6 +19,7 @@ import { AD_BANNER_HEIGHT, AdBanner } from '../shared/AdBanner';
 import { ProjectEditor } from '../shared/ProjectEditor';
 import { ProjectMenu } from '../shared/ProjectMenu';
 import type { ScreenProps } from '../shared/routes';
+import { useOpenCamera } from '../shared/useOpenCamera';
 import { useProjectLimit } from '../shared/useProjectLimit';
 import { ProjectList } from './ProjectList';
 import { Search } from './Search';
@@ -32,6 +33,7 @@ export const ProjectsScreen = observer(function ProjectsScreen({ navigation }: S
   const { plan, projects } = useStores();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const openCamera = useOpenCamera();
   const hasRoom = useProjectLimit();
   const [searching, setSearching] = useState(false);
   const [sheet, setSheet] = useState<OpenSheet>(null);
@@ -76,7 +78,7 @@ export const ProjectsScreen = observer(function ProjectsScreen({ navigation }: S
             label="Open camera"
             glyph={Camera}
             tone="page"
-            onPress={() => navigation.navigate('Camera')}
+            onPress={openCamera}
             style={[styles.camera, { bottom: bottom + lift, backgroundColor: colors.text }]}
           />
           {hasProjects ? (

@@ -5,10 +5,12 @@ import { formatDate, formatTime } from '../../domain/wording';
 import { Header } from '../../ui/Header';
 import { ActionButton } from '../../ui/ActionButton';
 import { useNavigator } from '../shared/useNavigator';
+import { useOpenCamera } from '../shared/useOpenCamera';
 
 export function ViewerHeader({ item, plain }: { item: MediaItem; plain: boolean }) {
   const navigator = useNavigator();
   const { id, projectId, capturedAt, filedAt } = item;
+  const shootAgain = useOpenCamera({ projectId, overlayId: id });
   const refiled = filedAt === capturedAt ? '' : ` · Filed under ${formatDate(filedAt)}`;
   return (
     <Header
@@ -25,11 +27,7 @@ export function ViewerHeader({ item, plain }: { item: MediaItem; plain: boolean 
             glyph={Columns2}
             onPress={() => navigator.navigate('Compare', { projectId, mediaId: id })}
           />
-          <ActionButton
-            label="Shoot again"
-            glyph={Camera}
-            onPress={() => navigator.navigate('Camera', { projectId, overlayId: id }, { pop: true })}
-          />
+          <ActionButton label="Shoot again" glyph={Camera} onPress={shootAgain} />
         </>
       )}
     </Header>

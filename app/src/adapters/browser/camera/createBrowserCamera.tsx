@@ -5,8 +5,9 @@ import type { Files } from '../../../ports/Files';
 import { createDarkroom } from './createDarkroom';
 import { openSession } from './openSession';
 import { CLIP } from './recordClip';
-import { isCameraAllowed, openCamera, stopTracks, type Devices } from './streams';
+import { hasFrontCamera, isCameraAllowed, stopTracks, type Devices } from './streams';
 import { abilitiesOf } from './trackControls';
+import { withHeadStart } from './withHeadStart';
 
 const PROBLEMS: Record<string, CameraProblem> = {
   NotAllowedError: 'denied',
@@ -19,6 +20,7 @@ const problemOf = (failure: unknown) => PROBLEMS[(failure as Error).name] ?? 'fa
 
 export function createBrowserCamera(devices: Devices, files: Files): Camera {
   const darkroom = createDarkroom();
+  const cameras = withHeadStart(devices);
   // Many cameras cannot be opened twice, so each use waits for the last to let go.
   const withCamera = pLimit(1);
   let mainAbilities: CameraAbilities | null = null;
@@ -26,7 +28,8 @@ export function createBrowserCamera(devices: Devices, files: Files): Camera {
   /** Runs the camera in `host` until the signal is aborted. */
   async function run(host: Element, props: PreviewProps, signal: AbortSignal) {
     signal.throwIfAborted();
-    const { session, video, track, close } = await openSession({ devices, files, darkroom }, props.setup);
+    const track = await cameras.open(props.setup.facing);
+    const { session, video, close } = await openSession({ devices, files, darkroom }, track, props.setup);
     try {
       if (props.setup.facing === 'back') mainAbilities = session.abilities;
       signal.throwIfAborted();
@@ -63,7 +66,8 @@ export function createBrowserCamera(devices: Devices, files: Files): Camera {
 
   const lookAtMainCamera = () =>
     withCamera(async () => {
-      const { track, canSwitch } = await openCamera(devices, 'back');
+      const canSwitch = await hasFrontCamera(devices);
+      const track = await cameras.open('back');
       mainAbilities = abilitiesOf(track, canSwitch);
       track.stop();
     });
@@ -77,6 +81,9 @@ export function createBrowserCamera(devices: Devices, files: Files): Camera {
   return {
     Preview,
     clipFormat: CLIP.format,
+    async wake() {
+      if (withCamera.activeCount === 0) await cameras.wake();
+    },
     requestAccess: (device) =>
       tryOut(device).then(
         () => true,

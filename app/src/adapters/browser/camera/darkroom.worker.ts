@@ -1,12 +1,11 @@
-import { scaleSize } from '../../../domain/geometry';
-import { PHOTO_QUALITY, THUMBNAIL_QUALITY, thumbnailSize } from '../../../domain/media';
+import { PHOTO_QUALITY } from '../../../domain/media';
 import { withCaptureTime } from '../../../formats/jpegMetadata';
 import type { PhotoRequest, TakenPhoto } from '../../../ports/Camera';
 import { writeFile } from '../files/opfs';
-import { blankCanvas, encodeJpeg } from '../images/canvas';
+import { blankCanvas, encodeJpeg, encodeThumbnail } from '../images/canvas';
 import { expose } from '../workers/connect';
 import { mergeBracket } from './hdr/mergeBracket';
-import { copyOut, drawAt, park, print, type Negative, type Print } from './negatives';
+import { copyOut, park, print, type Negative, type Print } from './negatives';
 
 const pixelsOf = (context: Print) => context.getImageData(0, 0, context.canvas.width, context.canvas.height);
 
@@ -29,14 +28,12 @@ const api = {
     const merged = bracket.length > 0 ? await merge(middle, bracket).catch(() => null) : null;
     const { canvas } = merged ?? middle;
     const size = { width: canvas.width, height: canvas.height };
-    // Two plain steps average enough pixels, at a fraction of the cost of the browser's smooth scaling.
-    const double = drawAt(scaleSize(thumbnailSize(size), 2), canvas).canvas;
-    const [jpeg, thumbnail] = await Promise.all([
+    const [thumbnail, jpeg] = await Promise.all([
+      encodeThumbnail(canvas, size),
       encodeJpeg(canvas, PHOTO_QUALITY),
-      encodeJpeg(drawAt(thumbnailSize(size), double).canvas, THUMBNAIL_QUALITY),
     ]);
     // Frees the pixels now. The collector would leave them for the length of a burst.
-    canvas.width = double.width = 0;
+    canvas.width = 0;
 
     const writes = [
       writeFile(request.filePath, withCaptureTime(jpeg, request.capturedAt)),

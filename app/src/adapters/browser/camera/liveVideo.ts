@@ -4,7 +4,7 @@ import { blankCanvas } from '../images/canvas';
 const SETTLING = { frames: 3, leastMs: 300, mostMs: 3000 };
 const DIM_LEVEL = 60;
 
-const delay = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+export const delay = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** An element that plays the track, with its first frame ready. */
 export async function playTrack(track: MediaStreamTrack): Promise<HTMLVideoElement> {
@@ -17,9 +17,8 @@ export async function playTrack(track: MediaStreamTrack): Promise<HTMLVideoEleme
   video.style.cssText = 'width: 100%; height: 100%; object-fit: contain';
   // Leaving the page pauses it, while a shot under way may still need frames.
   video.onpause = () => track.readyState === 'live' && video.play().catch(() => undefined);
-  await video.play();
-  // It counts as playing a moment before it has a frame to give.
-  await newFrames(video, 1);
+  // It can count as playing a moment before it has a frame to give.
+  await Promise.all([video.play(), newFrames(video, 1)]);
   return video;
 }
 

@@ -1,7 +1,6 @@
 import { DiskFullError } from '../../../domain/errors';
-import type { Size } from '../../../domain/geometry';
 import { locate, needingSpace, openAccess } from '../files/opfs';
-import { blankCanvas } from '../images/canvas';
+import { drawAt } from '../images/canvas';
 import { transfer } from '../workers/connect';
 
 interface ParkedFrame {
@@ -82,13 +81,6 @@ function unpark({ path, init }: ParkedFrame): Promise<VideoFrame> {
     file.read(pixels);
     return new VideoFrame(pixels, init);
   }).finally(() => remove(path));
-}
-
-export function drawAt(size: Size, picture: CanvasImageSource): Print {
-  const context = blankCanvas(size);
-  context.imageSmoothingQuality = 'low';
-  context.drawImage(picture, 0, 0, size.width, size.height);
-  return context;
 }
 
 /** Draws the negative upright, and lets go of it. */

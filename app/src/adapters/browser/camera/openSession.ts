@@ -6,7 +6,7 @@ import type { Darkroom } from './createDarkroom';
 import { looksDim, newFrames, playTrack, settle } from './liveVideo';
 import type { Negative } from './negatives';
 import { recordClip } from './recordClip';
-import { openCamera, sizeForClips, stopTracks, type Devices } from './streams';
+import { hasFrontCamera, sizeForClips, stopTracks, type Devices } from './streams';
 import { abilitiesOf, trackControls } from './trackControls';
 
 const BRACKET_EV = [-2, 2];
@@ -17,23 +17,27 @@ interface Parts {
   darkroom: Darkroom;
 }
 
-async function openStream(devices: Devices, { facing, mode, uhd, audio }: CameraSetup) {
-  const { track, canSwitch } = await openCamera(devices, facing);
+async function openStream(devices: Devices, track: MediaStreamTrack, { mode, uhd, audio }: CameraSetup) {
   const stream = new MediaStream([track]);
   try {
     if (mode === 'video') await sizeForClips(track, uhd);
     // A microphone that is busy or gone makes a silent clip, not a failed one.
     const sound = audio ? await devices.getUserMedia({ audio }).catch(() => null) : null;
     for (const microphone of sound?.getAudioTracks() ?? []) stream.addTrack(microphone);
-    return { stream, track, video: await playTrack(track), abilities: abilitiesOf(track, canSwitch) };
+    const [video, canSwitch] = await Promise.all([playTrack(track), hasFrontCamera(devices)]);
+    return { stream, video, abilities: abilitiesOf(track, canSwitch) };
   } catch (failure) {
     stopTracks(stream);
     throw failure;
   }
 }
 
-export async function openSession({ devices, files, darkroom }: Parts, setup: CameraSetup) {
-  const { stream, track, video, abilities } = await openStream(devices, setup);
+export async function openSession(
+  { devices, files, darkroom }: Parts,
+  track: MediaStreamTrack,
+  setup: CameraSetup,
+) {
+  const { stream, video, abilities } = await openStream(devices, track, setup);
   const controls = trackControls(track);
   // A flash or a bracket has the camera to itself.
   const inTurn = pLimit(1);

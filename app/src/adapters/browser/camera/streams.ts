@@ -28,9 +28,9 @@ export async function isCameraAllowed(devices: Devices): Promise<boolean> {
 }
 
 /** Opens a camera at its full size. */
-export async function openCamera(devices: Devices, facing: Facing) {
-  // Cameras have no ids until the user has allowed one.
-  const id = (await findCameras(devices))[facing];
+export async function openCamera(devices: Devices, facing: Facing): Promise<MediaStreamTrack> {
+  // The browser finds the back camera by itself, which saves listing them first.
+  const id = facing === 'front' && (await findCameras(devices)).front;
   const video = {
     ...(id ? { deviceId: { exact: id } } : { facingMode: facing === 'back' ? 'environment' : 'user' }),
     width: BEYOND_ANY_CAMERA,
@@ -44,7 +44,11 @@ export async function openCamera(devices: Devices, facing: Facing) {
   });
   const [track] = stream.getVideoTracks();
   if (!track) throw new DOMException('The stream holds no video', 'NotFoundError');
-  return { track, canSwitch: (await findCameras(devices)).front !== undefined };
+  return track;
+}
+
+export async function hasFrontCamera(devices: Devices): Promise<boolean> {
+  return (await findCameras(devices)).front !== undefined;
 }
 
 export function sizeForClips(track: MediaStreamTrack, uhd: boolean): Promise<void> {

@@ -1,7 +1,6 @@
 import type { TextLayer } from '../../../domain/drawing';
-import type { Size } from '../../../domain/geometry';
+import { scaleSize, type Size } from '../../../domain/geometry';
 import { THUMBNAIL_QUALITY, thumbnailSize } from '../../../domain/media';
-import { writeFile } from '../files/opfs';
 
 /** White, because JPEG has no transparency. */
 export function blankCanvas({ width, height }: Size): OffscreenCanvasRenderingContext2D {
@@ -9,7 +8,12 @@ export function blankCanvas({ width, height }: Size): OffscreenCanvasRenderingCo
   if (!context) throw new Error(`The browser gave no ${width}x${height} canvas`);
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'medium';
+  return context;
+}
+
+export function drawAt(size: Size, picture: CanvasImageSource): OffscreenCanvasRenderingContext2D {
+  const context = blankCanvas(size);
+  context.drawImage(picture, 0, 0, size.width, size.height);
   return context;
 }
 
@@ -18,11 +22,13 @@ export async function encodeJpeg(canvas: OffscreenCanvas, quality: number): Prom
   return new Uint8Array(await blob.arrayBuffer());
 }
 
-export async function writeThumbnail(picture: CanvasImageSource, upright: Size, path: string): Promise<void> {
+/** Two plain steps average enough pixels, at a fraction of the cost of the browser's smooth scaling. */
+export function encodeThumbnail(picture: CanvasImageSource, upright: Size): Promise<Uint8Array<ArrayBuffer>> {
   const size = thumbnailSize(upright);
-  const context = blankCanvas(size);
-  context.drawImage(picture, 0, 0, size.width, size.height);
-  await writeFile(path, await encodeJpeg(context.canvas, THUMBNAIL_QUALITY));
+  const double = drawAt(scaleSize(size, 2), picture).canvas;
+  const { canvas } = drawAt(size, double);
+  double.width = 0;
+  return encodeJpeg(canvas, THUMBNAIL_QUALITY);
 }
 
 export function cssFont({ size, bold }: Pick<TextLayer, 'size' | 'bold'>): string {

@@ -4,7 +4,7 @@ import type { Size } from '../../../domain/geometry';
 import type { Images } from '../../../ports/Images';
 import { readFile, writeFile } from '../files/opfs';
 import { expose } from '../workers/connect';
-import { blankCanvas, cssFont, encodeJpeg, writeThumbnail } from './canvas';
+import { blankCanvas, cssFont, encodeJpeg, encodeThumbnail } from './canvas';
 import { decodeReduced } from './decodeReduced';
 
 function unreadable(cause: unknown): never {
@@ -26,6 +26,9 @@ async function paintLayer(context: OffscreenCanvasRenderingContext2D, layer: Lay
   switch (layer.kind) {
     case 'picture': {
       const picture = await decode(layer.path);
+      // An edit moves whole pixels, which is far quicker without smoothing.
+      context.imageSmoothingEnabled = picture.width !== layer.width;
+      context.imageSmoothingQuality = 'medium';
       context.setTransform(...layer.transform);
       context.drawImage(picture, 0, 0, layer.width, layer.height);
       context.resetTransform();
@@ -52,7 +55,7 @@ async function paintLayer(context: OffscreenCanvasRenderingContext2D, layer: Lay
 const api = {
   async thumbnail(source: string | ImageBitmap, target: string): Promise<Size> {
     const { picture, size } = typeof source === 'string' ? await decodeForThumbnail(source) : whole(source);
-    await writeThumbnail(picture, size, target).finally(() => picture.close());
+    await writeFile(target, await encodeThumbnail(picture, size).finally(() => picture.close()));
     return size;
   },
 
@@ -60,7 +63,7 @@ const api = {
     const context = blankCanvas(drawing);
     for (const layer of drawing.layers) await paintLayer(context, layer);
     await writeFile(path, await encodeJpeg(context.canvas, quality));
-    if (thumbPath) await writeThumbnail(context.canvas, drawing, thumbPath);
+    if (thumbPath) await writeFile(thumbPath, await encodeThumbnail(context.canvas, drawing));
   },
 };
 

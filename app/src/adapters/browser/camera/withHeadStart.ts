@@ -1,0 +1,37 @@
+import type { Facing } from '../../../ports/Camera';
+import { delay } from './liveVideo';
+import { openCamera, type Devices } from './streams';
+
+/** Opening takes several turns on the page's thread, which drawing the screen would hold up. */
+const HEAD_START_MS = 50;
+/** A camera that no preview has taken by then is closed again. */
+const UNCLAIMED_MS = 1000;
+
+/** Lets the back camera start at the press, while its screen is still being drawn. */
+export function withHeadStart(devices: Devices) {
+  let early: Promise<MediaStreamTrack> | null = null;
+
+  async function closeIfUnclaimed(opening: Promise<MediaStreamTrack>) {
+    // A refusal is for the preview to report.
+    const track = await opening.catch(() => null);
+    await delay(UNCLAIMED_MS);
+    if (early !== opening) return;
+    early = null;
+    track?.stop();
+  }
+
+  return {
+    async wake() {
+      early ??= openCamera(devices, 'back');
+      void closeIfUnclaimed(early);
+      await Promise.race([Promise.allSettled([early]), delay(HEAD_START_MS)]);
+    },
+
+    open(facing: Facing): Promise<MediaStreamTrack> {
+      if (facing !== 'back' || !early) return openCamera(devices, facing);
+      const opening = early;
+      early = null;
+      return opening;
+    },
+  };
+}
