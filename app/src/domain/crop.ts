@@ -1,11 +1,17 @@
 // Crops, points and shifts are all fractions of the upright original.
-import { rectBetween } from './edit';
+import { mapRect, rectBetween } from './edit';
 import { clamp, type Point, type Rect, type Size } from './geometry';
 
 const MIN_SIDE = 0.05;
 
 export function shiftCrop(crop: Rect, by: Point): Rect {
   return { ...crop, x: clamp(crop.x + by.x, 0, 1 - crop.width), y: clamp(crop.y + by.y, 0, 1 - crop.height) };
+}
+
+/** Like `shiftCrop`, but an edge of the picture squeezes it. That is how keys change a free crop's shape. */
+export function pushCrop(crop: Rect, by: Point): Rect {
+  const pushed = mapRect(crop, ({ x, y }) => ({ x: clamp(x + by.x, 0, 1), y: clamp(y + by.y, 0, 1) }));
+  return Math.min(pushed.width, pushed.height) < MIN_SIDE ? shiftCrop(crop, by) : pushed;
 }
 
 function resize(crop: Rect, size: Size): Rect {

@@ -1,4 +1,4 @@
-import type { Point, Size } from './geometry';
+import type { Point, Rect, Size } from './geometry';
 
 /** As in SVG and canvas: x' = a·x + c·y + e, y' = b·x + d·y + f. */
 type Matrix = readonly [a: number, b: number, c: number, d: number, e: number, f: number];
@@ -39,4 +39,8 @@ export interface Drawing extends Size {
 
 export function resizedPhoto(path: string, { width, height }: Size): Drawing {
   return { width, height, layers: [{ kind: 'picture', path, width, height, transform: [1, 0, 0, 1, 0, 0] }] };
+}
+
+export function rectPath({ x, y, width, height }: Rect): string {
+  return `M${x} ${y}h${width}v${height}h${-width}Z`;
 }

@@ -19,3 +19,7 @@ export class UnreadableMediaError extends UserError {
     super('The file is damaged, or this device cannot read its format.', options);
   }
 }
+
+export function unreadable(cause: unknown): never {
+  throw new UnreadableMediaError({ cause });
+}

@@ -68,6 +68,12 @@ export function shownFile(item: MediaItem): Omit<EditedCopy, 'edit'> {
   return item.edited ?? item;
 }
 
+export type MediaFile = 'thumbnail' | 'shown' | 'original';
+
+export function pathOf(item: MediaItem, file: MediaFile): string {
+  return { thumbnail: item.thumbPath, shown: shownFile(item).filePath, original: item.filePath }[file];
+}
+
 export const PHOTO_QUALITY = 0.9;
 export const THUMBNAIL_QUALITY = 0.8;
 const THUMBNAIL_SHORT_SIDE = 400;

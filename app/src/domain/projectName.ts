@@ -1,9 +1,7 @@
 import * as v from 'valibot';
+import { INVISIBLE } from './typedText';
 
 const MAX_NAME_LENGTH = 60;
-
-// Pasted text brings these along. The joiners that emoji and some scripts need are not among them.
-const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 
 function tidy(name: string): string {
   return name

@@ -1,3 +1,6 @@
+/** Pasted text brings these along. The joiners that emoji and some scripts need are not among them. */
+export const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+
 /** The digits, dashes and spaces of any keyboard or pasted text, as their plain forms. */
 export function plainTyping(text: string): string {
   return text

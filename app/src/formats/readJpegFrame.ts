@@ -1,9 +1,8 @@
 import type { Size } from '../domain/geometry';
 import { tagAt, viewOf } from './binary';
 import type { Content } from './content';
-import { readOrientation } from './exif';
+import { EXIF_SIGNATURE, readOrientation } from './exif';
 
-const EXIF = 'Exif\0\0';
 const APP1 = 0xe1;
 /** Baseline, extended and progressive. */
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
@@ -33,7 +32,8 @@ export async function readJpegFrame(file: Content): Promise<JpegFrame | null> {
     }
     if (marker === APP1) {
       const content = await file.read(at + 4, length);
-      if (tagAt(content, 0, EXIF.length) === EXIF) exif ??= content.subarray(EXIF.length);
+      if (tagAt(content, 0, EXIF_SIGNATURE.length) === EXIF_SIGNATURE)
+        exif ??= content.subarray(EXIF_SIGNATURE.length);
     }
     at += 2 + length;
   }

@@ -2,7 +2,7 @@ import type { Observable } from 'rxjs';
 import type { Drawing } from '../domain/drawing';
 import type { Edit } from '../domain/edit';
 import type { Entitlement } from '../domain/entitlement';
-import type { MediaFormat, MediaItem, Selection } from '../domain/media';
+import type { MediaFile, MediaFormat, MediaItem, Selection } from '../domain/media';
 import type { Month, MonthSummary } from '../domain/months';
 import type { Project, ProjectDraft, ProjectSummary } from '../domain/project';
 import type { Settings } from '../domain/settings';
@@ -73,7 +73,7 @@ export interface Items {
   search(text: string, limit: number): Promise<MediaItem[]>;
   countAddedSince(time: string | null): Promise<number>;
   /** A missing thumbnail is made again. Null if the file is missing. */
-  url(item: MediaItem, file: 'thumbnail' | 'shown' | 'original'): Promise<FileUrl | null>;
+  url(item: MediaItem, file: MediaFile): Promise<FileUrl | null>;
   annotate(id: string, details: Partial<Pick<MediaItem, 'note' | 'amount' | 'filedAt'>>): Promise<void>;
   /** Paints the edited copy and its thumbnail, both under new paths. Null returns to the original. */
   saveEdit: (id: string, change: { edit: Edit; drawing: Drawing } | null) => Promise<void>;

@@ -1,5 +1,6 @@
 // Where everything is kept. docs/storage.md describes the layout.
 import { UserError } from '../domain/errors';
+import { extensionOf } from '../domain/fileNames';
 import { MEDIA_FORMATS, type MediaFormat, type MediaItem } from '../domain/media';
 import type { Staged } from './Library';
 
@@ -28,7 +29,6 @@ const isFormat = (text: string): text is MediaFormat => Object.hasOwn(MEDIA_FORM
 export const projectFolder = (projectId: string) => `${MEDIA}/${projectId}`;
 export const damagedFolder = (projectId: string) => `${DAMAGED}/${projectId}`;
 export const nameOf = (path: string) => path.slice(path.lastIndexOf('/') + 1);
-const extensionOf = (path: string) => path.slice(path.lastIndexOf('.') + 1);
 
 /** Where an item's original belongs, wherever it is now. */
 export function homePath({ id, projectId, filePath }: Pick<MediaItem, 'id' | 'projectId' | 'filePath'>) {

@@ -37,6 +37,12 @@ test('a crop and its marks stay on the same part of the picture through a turn',
   expect(layers.at(-1).d).toMatch(/^M150 0L0 300/);
 });
 
+test('keys reshape a free crop by pushing it against an edge', () => {
+  const markup = new MarkupStore(photo());
+  for (let press = 0; press < 5; press++) markup.nudge({ x: 1, y: 0 });
+  expect(drawingOf(markup)).toMatchObject({ width: 360, height: 300 });
+});
+
 test('a label that is cropped away is not drawn', () => {
   const markup = new MarkupStore(photo());
   markup.addText('Gate code 4821');

@@ -1,5 +1,5 @@
 import { makeAutoObservable, observableRef } from 'mobx';
-import { cornersOf, dragCorner, scaleCrop, shiftCrop, squareCrop } from '../domain/crop';
+import { cornersOf, dragCorner, pushCrop, scaleCrop, shiftCrop, squareCrop } from '../domain/crop';
 import {
   changesNothing,
   frameOf,
@@ -118,7 +118,7 @@ export class MarkupStore {
     const step = { x: direction.x * width * NUDGE, y: direction.y * height * NUDGE };
     const by = difference(toFraction({ x: 0, y: 0 }), toFraction(step));
     const newest = this.edit.marks.at(-1);
-    if (this.tool === 'crop') this.apply({ crop: shiftCrop(this.edit.crop, by) });
+    if (this.tool === 'crop') this.apply({ crop: (this.square ? shiftCrop : pushCrop)(this.edit.crop, by) });
     else if (newest) this.apply(this.withShifted(newest, by));
   }
 

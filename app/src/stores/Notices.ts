@@ -1,5 +1,5 @@
 import { makeAutoObservable, observableRef } from 'mobx';
-import { UserError } from '../domain/errors';
+import { messageOf } from './messageOf';
 
 export interface Notice {
   kind: 'info' | 'error';
@@ -22,10 +22,8 @@ export class Notices {
     this.current = { kind: 'error', message };
   }
 
-  /** Shows a `UserError` as it is, and the fallback for any other failure. */
-  fail(failure: unknown, fallback = "That didn't work; try again") {
-    if (!(failure instanceof UserError)) console.warn(failure);
-    this.error(failure instanceof UserError ? failure.message : fallback);
+  fail(failure: unknown, fallback?: string) {
+    this.error(messageOf(failure, fallback));
   }
 
   /** For a press handler: lets the work run, and shows its failure. */

@@ -1,6 +1,7 @@
 import type { Settings } from '../domain/settings';
 import type { Library } from '../library/Library';
 import type { Ports } from '../ports/Ports';
+import { SAVE_FAILED } from './messageOf';
 import { mirror } from './mirror';
 import type { Notices } from './Notices';
 
@@ -21,6 +22,6 @@ export class SettingsStore {
   }
 
   change(changes: Partial<Settings>) {
-    this.app.notices.watch(this.app.library.settings.update(changes), "Couldn't save; try again");
+    this.app.notices.watch(this.app.library.settings.update(changes), SAVE_FAILED);
   }
 }

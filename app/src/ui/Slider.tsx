@@ -20,26 +20,25 @@ interface Props {
   value: number;
   min: number;
   max: number;
-  step?: number;
   /** What a screen reader says for the value. */
   valueText: string;
   onChange: (value: number) => void;
 }
 
-export function Slider({ label, value, min, max, step = 1, valueText, onChange }: Props) {
+/** Over whole numbers. */
+export function Slider({ label, value, min, max, valueText, onChange }: Props) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const leftEdge = useRef(0);
-  // Counted in stops, because the phones' accessibility values are whole numbers.
-  const lastStop = Math.round((max - min) / step);
-  const stop = Math.round((value - min) / step);
+  const lastStop = max - min;
+  const stop = value - min;
   const filled = `${lastStop && (stop / lastStop) * 100}%` as const;
 
   function moveTo(wanted: number) {
     const next = Math.min(Math.max(Math.round(wanted), 0), lastStop);
     if (next === stop) return;
     haptics.tick();
-    onChange(Number((min + next * step).toFixed(10)));
+    onChange(min + next);
   }
 
   function follow({ nativeEvent }: GestureResponderEvent) {

@@ -1,5 +1,6 @@
 import type { Files } from '../../ports/Files';
 import type { Share, SharedFile } from '../../ports/Share';
+import { delay } from '../shared/delay';
 import { readFile } from './files/opfs';
 
 /** Chromium drops downloads beyond ten in a second. */
@@ -39,7 +40,7 @@ export function createBrowserShare(files: Files): Share {
         const named = await Promise.all(shared.map(asFile));
         if (await offerToShareSheet(named)) return;
         for (const file of named) {
-          if (file !== named[0]) await new Promise((resume) => setTimeout(resume, DOWNLOAD_SPACING_MS));
+          if (file !== named[0]) await delay(DOWNLOAD_SPACING_MS);
           await download(file);
         }
       } finally {

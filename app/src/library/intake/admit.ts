@@ -1,12 +1,12 @@
 // How a staged file becomes an item. Each of these runs inside a change of the catalog.
 import { UnreadableMediaError } from '../../domain/errors';
 import type { ItemDocument } from '../database/schemas';
-import { newItem } from '../items/details';
+import { newItem } from '../items/newItem';
 import type { MediaFacts, Staged } from '../Library';
 import type { Parts } from '../openParts';
 import { derivedPaths } from '../paths';
 
-export async function describe(
+export async function rowFor(
   { files, ports }: Parts,
   staged: Staged,
   facts: MediaFacts,

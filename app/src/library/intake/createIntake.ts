@@ -1,6 +1,6 @@
 import type { EditedCopy } from '../../domain/media';
 import { toItem, type ItemDocument, type ItemRow } from '../database/schemas';
-import { checkedTime } from '../items/details';
+import { checkedTime } from '../items/newItem';
 import { eraseRemovedItems } from '../jobs/removeItems';
 import { settledRows } from '../jobs/settle';
 import type { Intake, MediaFacts, Staged } from '../Library';
@@ -8,7 +8,7 @@ import type { Parts } from '../openParts';
 import { derivedPaths, isCapture, stagedFor } from '../paths';
 import { reviveProject } from '../projects/saveProject';
 import { batches, forAll, undoOnFailure } from '../tasks';
-import { admit, describe, removeStaged } from './admit';
+import { admit, rowFor, removeStaged } from './admit';
 import { inspect } from './inspect';
 
 /** Shots pressed within one millisecond each get their own, so that a burst keeps its order. */
@@ -35,14 +35,14 @@ export function createIntake(parts: Parts): Intake {
     await eraseRemovedItems(parts);
     const [existing] = await settledRows(parts, [staged.id]);
     if (!existing) return addNew(staged, facts);
-    const item = await describe(parts, staged, facts);
+    const item = await rowFor(parts, staged, facts);
     await giveBackFiles(existing, staged, facts);
     return item;
   }
 
   async function addNew(staged: Staged, facts: MediaFacts): Promise<ItemDocument> {
     const edited = facts.edited && (await takeEditedCopy(staged, facts.edited));
-    const item = await describe(parts, staged, { ...facts, edited });
+    const item = await rowFor(parts, staged, { ...facts, edited });
     await admit(parts, staged, item);
     return item;
   }

@@ -8,7 +8,7 @@ import type { Items } from '../Library';
 import type { Parts } from '../openParts';
 import { batches } from '../tasks';
 import { createUrl } from './createUrl';
-import { checkedDetails, checkedTime } from './details';
+import { checkedDetails, checkedTime } from './newItem';
 import { requireItem, saveEdit } from './saveEdit';
 
 async function* readBatches(parts: Parts, { projectId, ids }: Selection): AsyncIterable<MediaItem[]> {

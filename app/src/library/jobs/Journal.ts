@@ -7,7 +7,8 @@ import { Findings } from '../recovery/Findings';
 import { bestEffort } from '../tasks';
 import { moveItems } from './moveItems';
 import { removeItems } from './removeItems';
-import { removeProject, wipe } from './removeProject';
+import { removeProject } from './removeProject';
+import { wipe } from './wipe';
 
 /** Only a step that is written down has an id. */
 interface Entry {

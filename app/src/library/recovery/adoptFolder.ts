@@ -1,6 +1,6 @@
 import { MEDIA_FORMATS, type MediaKind } from '../../domain/media';
 import { groupBy } from '../groupBy';
-import { describe } from '../intake/admit';
+import { rowFor } from '../intake/admit';
 import { eraseRemovedItems } from '../jobs/removeItems';
 import { settle, settledRows } from '../jobs/settle';
 import type { Parts } from '../openParts';
@@ -112,6 +112,6 @@ async function adopt(
   const { database, catalog } = parts;
   const found = { ...orphan, capturedAt, thumbPath: derivedPaths(orphan.id).thumbPath };
   const facts = await inspectFound(parts, found);
-  if (facts) await catalog.change(async () => database.items.insert([await describe(parts, found, facts)]));
+  if (facts) await catalog.change(async () => database.items.insert([await rowFor(parts, found, facts)]));
   findings.note(facts ? as : 'unreadable', catalog.find(orphan.projectId));
 }

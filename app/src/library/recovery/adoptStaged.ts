@@ -1,4 +1,4 @@
-import { admit, describe, removeStaged } from '../intake/admit';
+import { admit, rowFor, removeStaged } from '../intake/admit';
 import { settledRows } from '../jobs/settle';
 import type { Staged } from '../Library';
 import type { Parts } from '../openParts';
@@ -51,7 +51,7 @@ async function adoptCapture(parts: Parts, staged: Staged, findings: Findings) {
   await catalog.change(async () => {
     if (facts) {
       await reviveProject(parts, staged.projectId);
-      await admit(parts, staged, await describe(parts, staged, facts));
+      await admit(parts, staged, await rowFor(parts, staged, facts));
     } else {
       const aside = `${damagedFolder(staged.projectId)}/${nameOf(staged.filePath)}`;
       await files.remove(staged.thumbPath);

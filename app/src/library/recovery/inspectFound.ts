@@ -3,7 +3,7 @@ import { probeVideo } from '../../formats/probeVideo';
 import { withSource } from '../../formats/readAll';
 import type { Files } from '../../ports/Files';
 import { inspect, nullIfUnreadable } from '../intake/inspect';
-import { isFileable } from '../items/details';
+import { isFileable } from '../items/newItem';
 import type { Staged } from '../Library';
 import type { Parts } from '../openParts';
 import { parseMediaName } from '../paths';

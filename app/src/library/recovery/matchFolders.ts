@@ -1,6 +1,6 @@
 import { NewerFormatError } from '../database/openDatabase';
 import type { Journal } from '../jobs/Journal';
-import { finishMarkedWork } from '../jobs/removeProject';
+import { finishMarkedWork } from '../jobs/finishMarkedWork';
 import type { Parts } from '../openParts';
 import { isId, MEDIA } from '../paths';
 import { writeProjectFile } from '../projects/projectFile';

@@ -193,6 +193,40 @@ describe('files', () => {
     ]);
   });
 
+  test('whichever call of a move fails, a retry brings every file and row to the new project', async () => {
+    const bytes = kitchen.items.map(({ filePath }) => app.read(filePath));
+    let callsLeft = -1;
+    const failInTurn = (owner, ...names) =>
+      names.forEach((name) => {
+        const call = owner[name];
+        owner[name] = (...given) => (callsLeft-- === 0 ? Promise.reject(new Error('Busy')) : call(...given));
+      });
+    const { open } = app.ports.sql;
+    app.ports.sql.open = async () => {
+      const connection = await open();
+      failInTurn(connection, 'all', 'exec');
+      return connection;
+    };
+    failInTurn(app.ports.files, 'move', 'size', 'remove');
+    await app.restart();
+
+    let [from, to] = [kitchen.id, (await addProject(app, 'Other')).id];
+    const move = () => app.library.items.move({ ...selectionOf(kitchen), projectId: from }, to);
+    let failures = 0;
+    for (let failed = true; failed; [from, to] = [to, from]) {
+      callsLeft = failures++;
+      await Promise.allSettled([move()]);
+      failed = callsLeft < 0;
+      callsLeft = -1;
+      await move();
+      const moved = await Promise.all(kitchen.items.map(({ id }) => app.library.items.get(id)));
+      expect(moved.map(({ filePath }) => filePath)).toEqual(moved.map(({ id }) => `media/${to}/${id}.jpg`));
+      expect(moved.map(({ filePath }) => app.read(filePath))).toEqual(bytes);
+      expect(app.files().filter((file) => file.includes(from))).toEqual([`media/${from}/project.json`]);
+    }
+    expect(failures).toBeGreaterThan(8);
+  });
+
   test('with only the rows, it says what is missing, keeps them, and takes new shots and restored files', async () => {
     const [lost] = kitchen.items;
     const bytes = app.read(lost.filePath);
@@ -299,6 +333,8 @@ describe('the database', () => {
     const back = (await contents(app.library)).find(({ id }) => id === kitchen.id);
     expect(back).toMatchObject({ archived: true, color: '#009E5D', createdAt: kitchen.createdAt });
     expect(back.items.map(({ capturedAt }) => capturedAt)).toEqual(Array(4).fill(SHOT_AT));
+    await addPhoto(app, kitchen.id, { origin: 'capture' });
+    expect(await overview()).toContain('Kitchen: 5');
     expect(await app.check()).toEqual([]);
     const media = app.files().filter((file) => !file.endsWith('.json'));
     expect(current(app.library.bytesUsed$)).toBe(media.reduce((sum, file) => sum + app.read(file).length, 0));

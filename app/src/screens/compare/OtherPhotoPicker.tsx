@@ -42,6 +42,7 @@ export const OtherPhotoPicker = observer(function OtherPhotoPicker({ project, fi
       {switching && (
         <ProjectPicker
           title="Compare with a photo in"
+          withArchived
           chosenId={project.id}
           onPick={({ id }) => onPick({ otherProjectId: id })}
           onClose={() => setSwitching(false)}

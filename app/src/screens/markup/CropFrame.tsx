@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { cornersOf } from '../../domain/crop';
+import { rectPath } from '../../domain/drawing';
 import type { Rect, Size } from '../../domain/geometry';
 import { overPicture } from '../../ui/theme';
-
-const outline = ({ x, y, width, height }: Rect) => `M${x} ${y}h${width}v${height}h${-width}Z`;
 
 export function CropFrame({ stage, crop }: { stage: Size; crop: Rect }) {
   const { x, y, width, height } = crop;
@@ -14,12 +13,12 @@ export function CropFrame({ stage, crop }: { stage: Size; crop: Rect }) {
   return (
     <Svg {...stage} style={styles.frame}>
       <Path
-        d={outline({ x: 0, y: 0, ...stage }) + outline(crop)}
+        d={rectPath({ x: 0, y: 0, ...stage }) + rectPath(crop)}
         fill={overPicture.scrim}
         fillRule="evenodd"
       />
       <Path d={thirds.join('')} stroke={overPicture.text} strokeOpacity={0.4} />
-      <Path d={outline(crop)} fill="none" stroke={overPicture.text} strokeWidth={2} />
+      <Path d={rectPath(crop)} fill="none" stroke={overPicture.text} strokeWidth={2} />
       {cornersOf(crop).map((corner, index) => (
         <Circle
           key={index}

@@ -5,6 +5,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { changesNothing } from '../../domain/edit';
 import { MarkupStore } from '../../stores/MarkupStore';
+import { SAVE_FAILED } from '../../stores/messageOf';
 import { useStores } from '../../stores/useStores';
 import { Header } from '../../ui/Header';
 import { HeaderButton } from '../../ui/HeaderButton';
@@ -44,7 +45,7 @@ const Editor = observer(function Editor({ markup }: { markup: MarkupStore }) {
       await items.saveEdit(markup.photo, markup.edit);
       setPhase('saved');
     } catch (failure) {
-      notices.fail(failure, "Couldn't save; try again");
+      notices.fail(failure, SAVE_FAILED);
       setPhase('editing');
     }
   }

@@ -6,9 +6,9 @@ import { useState } from 'react';
 import { useStores } from '../../stores/useStores';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
-import { useHeldWhileHidden } from '../shared/useHeldWhileHidden';
 import { HomeList } from './HomeList';
 import { ProjectRow } from './ProjectRow';
+import { useHeldWhileShooting } from './useHeldWhileShooting';
 
 interface Props {
   onOptions: (projectId: string) => void;
@@ -20,7 +20,7 @@ const ARCHIVE_TOGGLE = { id: 'archive' };
 export const ProjectList = observer(function ProjectList({ onOptions, bottomInset }: Props) {
   const { projects } = useStores();
   const [expanded, setExpanded] = useState(false);
-  const all = useHeldWhileHidden(() => projects.all);
+  const all = useHeldWhileShooting(() => projects.all);
   const archived = all.filter((project) => project.archived);
   const archive = archived.length === 0 ? [] : [ARCHIVE_TOGGLE, ...(expanded ? archived : [])];
   return (

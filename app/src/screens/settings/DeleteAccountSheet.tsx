@@ -1,7 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { deleteAccountSchema } from '@photo-organizer/api';
 import { useForm } from 'react-hook-form';
-import { messageOf } from '../../stores/account/messageOf';
+import { messageOf } from '../../stores/messageOf';
 import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';

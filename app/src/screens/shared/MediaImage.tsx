@@ -1,7 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import { memo } from 'react';
-import type { MediaItem } from '../../domain/media';
-import { useMediaUri, type MediaFile } from './useMediaUri';
+import type { MediaFile, MediaItem } from '../../domain/media';
+import { useMediaUri } from './useMediaUri';
 
 type Look = Pick<ImageProps, 'style' | 'contentFit' | 'onLoad' | 'onError'>;
 

@@ -6,6 +6,7 @@ import { Controller, useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import { leastUsedColor, type Project } from '../../domain/project';
 import { projectNameSchema } from '../../domain/projectName';
+import { SAVE_FAILED } from '../../stores/messageOf';
 import { useStores } from '../../stores/useStores';
 import { FormField } from '../../ui/FormField';
 import { Section } from '../../ui/Section';
@@ -47,7 +48,7 @@ export const ProjectEditor = observer(function ProjectEditor({ project, onCreate
     onCreated?.(created);
   });
   const save = () => {
-    if (!formState.isSubmitting) notices.watch(submit(), "Couldn't save; try again");
+    if (!formState.isSubmitting) notices.watch(submit(), SAVE_FAILED);
   };
 
   return (

@@ -19,6 +19,7 @@ interface Props {
   chosenId?: string | null;
   /** A project to leave out. */
   exceptId?: string;
+  withArchived?: boolean;
   onPick: (project: Project) => void;
   /** Also called before `onPick`. */
   onClose: () => void;
@@ -28,6 +29,7 @@ export const ProjectPicker = observer(function ProjectPicker({
   title,
   chosenId,
   exceptId,
+  withArchived,
   onPick,
   onClose,
 }: Props) {
@@ -36,7 +38,7 @@ export const ProjectPicker = observer(function ProjectPicker({
   const [creating, setCreating] = useState(false);
   if (creating) return <ProjectEditor onCreated={onPick} onClose={onClose} />;
 
-  const choices = projects.active.filter(({ id }) => id !== exceptId);
+  const choices = (withArchived ? projects.all : projects.active).filter(({ id }) => id !== exceptId);
   return (
     <Sheet
       title={title}

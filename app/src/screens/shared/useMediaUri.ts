@@ -1,12 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { shownFile, type MediaItem } from '../../domain/media';
+import { pathOf, type MediaFile, type MediaItem } from '../../domain/media';
 import { useStores } from '../../stores/useStores';
-
-export type MediaFile = 'thumbnail' | 'shown' | 'original';
-
-function pathOf(item: MediaItem, file: MediaFile): string {
-  return { thumbnail: item.thumbPath, shown: shownFile(item).filePath, original: item.filePath }[file];
-}
 
 /** An address for one of an item's files: undefined while it loads, null if it cannot be had. */
 export function useMediaUri(item: MediaItem | null | undefined, file: MediaFile): string | null | undefined {

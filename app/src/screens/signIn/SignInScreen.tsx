@@ -2,7 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { messageOf } from '../../stores/account/messageOf';
+import { messageOf } from '../../stores/messageOf';
 import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
 import { FormPage } from '../../ui/FormPage';

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { detailsSchema, detailsText } from '../../domain/details';
 import type { MediaItem } from '../../domain/media';
 import type { ItemWindow } from '../../stores/browsing/ItemWindow';
+import { SAVE_FAILED } from '../../stores/messageOf';
 import { useStores } from '../../stores/useStores';
 import { FormField } from '../../ui/FormField';
 import { Header } from '../../ui/Header';
@@ -70,7 +71,7 @@ export function DetailsSheet({ item, items, place, beside, onUnsaved, onClose }:
       onClose();
     }
   });
-  const save = () => notices.watch(submit(), "Couldn't save; try again");
+  const save = () => notices.watch(submit(), SAVE_FAILED);
   // An iPhone's number pads have no minus for a refund, and no Enter.
   const typing = {
     keyboardType: Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation',

@@ -3,16 +3,20 @@ import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { fitInside } from '../../domain/geometry';
+import { fitInside, type Point } from '../../domain/geometry';
 import { shownFile, type MediaItem } from '../../domain/media';
-import { NO_ZOOM } from '../../domain/zoom';
+import { NO_ZOOM, panZoom } from '../../domain/zoom';
 import type { ItemWindow } from '../../stores/browsing/ItemWindow';
 import { space } from '../../ui/theme';
 import { useSize } from '../../ui/useSize';
 import { usePagerGestures, type Paging } from './usePagerGestures';
 
+const KEY_STEP = 60;
+
 export interface PagerHandle {
   toggleZoom(): void;
+  /** Moves over a zoomed picture. False when it is not zoomed. */
+  look(direction: Point): boolean;
 }
 
 interface Props extends Pick<Paging, 'flips' | 'held' | 'onTap' | 'onClose'> {
@@ -26,13 +30,20 @@ interface Props extends Pick<Paging, 'flips' | 'held' | 'onTap' | 'onClose'> {
 export const Pager = observer(function Pager({ ref, items, current, render, ...paging }: Props) {
   const [stage, onLayout] = useSize();
   const { index, count } = items;
+  const layout = { stage, picture: fitInside(shownFile(current), stage) };
   const { gesture, toggleZoom, ...motion } = usePagerGestures(
     { ...paging, index, count, onPage: (page) => items.moveTo(page) },
-    { stage, picture: fitInside(shownFile(current), stage) },
+    layout,
     current.id,
   );
   useImperativeHandle(ref, () => ({
     toggleZoom: () => toggleZoom({ x: stage.width / 2, y: stage.height / 2 }),
+    look({ x, y }) {
+      const zoom = motion.zoom.get();
+      if (zoom.scale <= 1) return false;
+      motion.zoom.set(panZoom(zoom, { x: -x * KEY_STEP, y: -y * KEY_STEP }, layout));
+      return true;
+    },
   }));
 
   return (

@@ -52,8 +52,13 @@ export const Viewer = observer(function Viewer({ load, place, mode }: Props) {
   const close = () => navigator.goBack();
   useLeaveWhen(items.sequence?.count === 0);
   useKey('Escape', close, showing !== 'details');
-  useKey('ArrowLeft', () => items.moveTo(items.index - 1), !unsaved);
-  useKey('ArrowRight', () => items.moveTo(items.index + 1), !unsaved);
+  const steer = (x: number, y: number) => () => {
+    if (!pager.current?.look({ x, y }) && !unsaved) items.moveTo(items.index + x);
+  };
+  useKey('ArrowLeft', steer(-1, 0));
+  useKey('ArrowRight', steer(1, 0));
+  useKey('ArrowUp', steer(0, -1));
+  useKey('ArrowDown', steer(0, 1));
 
   const item = items.current;
   useEffect(() => {

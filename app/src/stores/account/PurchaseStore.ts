@@ -3,7 +3,7 @@ import { RefusedPaymentError } from '../../domain/RefusedPaymentError';
 import type { PaymentService } from '../../ports/PaymentService';
 import type { Core } from '../createStores';
 import type { AccountStore } from './AccountStore';
-import { messageOf } from './messageOf';
+import { messageOf } from '../messageOf';
 import type { PlanStore } from './PlanStore';
 
 export type Errand = 'buy' | 'restore';

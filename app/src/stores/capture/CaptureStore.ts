@@ -2,6 +2,7 @@ import { computedStruct, makeAutoObservable, observableRef, reaction, runInActio
 import type { ProjectSummary } from '../../domain/project';
 import type { MediaFacts, Staged } from '../../library/Library';
 import type { Core } from '../createStores';
+import { SAVE_FAILED } from '../messageOf';
 import type { Notice } from '../Notices';
 import type { ProjectsStore } from '../ProjectsStore';
 import { CameraControls } from './CameraControls';
@@ -130,7 +131,7 @@ export class CaptureStore {
       this.shotsSinceAimed++ === 0 && library.projects.markUsed(project.id),
     ]);
     this.during('unsaved', this.capture(viewfinder.live, project.id)).catch((failure: unknown) => {
-      notices.fail(failure, "Couldn't save; try again");
+      notices.fail(failure, SAVE_FAILED);
       runInAction(() => (this.failure = notices.current));
     });
   }

@@ -1,4 +1,4 @@
-import { resizedPhoto, type Drawing, type Layer, type PathLayer } from '../../domain/drawing';
+import { rectPath, resizedPhoto, type Drawing, type Layer, type PathLayer } from '../../domain/drawing';
 import type { Rect, Size } from '../../domain/geometry';
 import { shownFile, type MediaItem } from '../../domain/media';
 import { formatDateTime } from '../../domain/wording';
@@ -8,8 +8,8 @@ import type { ExportJob } from './ExportJob';
 const STAMP_SIZE = 1 / 32;
 const STAMP_LEADING = 1.3;
 
-export function filledRect({ x, y, width, height }: Rect, color: string): PathLayer {
-  return { kind: 'path', d: `M${x} ${y}h${width}v${height}h${-width}Z`, color, strokeWidth: null };
+export function filledRect(rect: Rect, color: string): PathLayer {
+  return { kind: 'path', d: rectPath(rect), color, strokeWidth: null };
 }
 
 function stampLayers(job: ExportJob, item: MediaItem, photo: Size): Layer[] {

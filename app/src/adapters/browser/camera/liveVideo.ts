@@ -1,10 +1,9 @@
+import { delay } from '../../shared/delay';
 import { blankCanvas } from '../images/canvas';
 
 /** A change of light or exposure shows only after the frames that were already on their way. */
 const SETTLING = { frames: 3, leastMs: 300, mostMs: 3000 };
 const DIM_LEVEL = 60;
-
-export const delay = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** An element that plays the track, with its first frame ready. */
 export async function playTrack(track: MediaStreamTrack): Promise<HTMLVideoElement> {

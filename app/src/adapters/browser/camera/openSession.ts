@@ -97,5 +97,5 @@ export async function openSession(
       stopTracks(stream);
       video.srcObject = null;
     });
-  return { session, video, track, close };
+  return { session, video, close };
 }

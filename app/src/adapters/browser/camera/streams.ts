@@ -29,8 +29,8 @@ export async function isCameraAllowed(devices: Devices): Promise<boolean> {
 
 /** Opens a camera at its full size. */
 export async function openCamera(devices: Devices, facing: Facing): Promise<MediaStreamTrack> {
-  // The browser finds the back camera by itself, which saves listing them first.
-  const id = facing === 'front' && (await findCameras(devices)).front;
+  // Cameras have no ids until the user has allowed one.
+  const id = (await findCameras(devices))[facing];
   const video = {
     ...(id ? { deviceId: { exact: id } } : { facingMode: facing === 'back' ? 'environment' : 'user' }),
     width: BEYOND_ANY_CAMERA,

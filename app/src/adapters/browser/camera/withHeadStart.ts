@@ -1,5 +1,5 @@
 import type { Facing } from '../../../ports/Camera';
-import { delay } from './liveVideo';
+import { delay } from '../../shared/delay';
 import { openCamera, type Devices } from './streams';
 
 /** Opening takes several turns on the page's thread, which drawing the screen would hold up. */
@@ -27,11 +27,13 @@ export function withHeadStart(devices: Devices) {
       await Promise.race([Promise.allSettled([early]), delay(HEAD_START_MS)]);
     },
 
-    open(facing: Facing): Promise<MediaStreamTrack> {
-      if (facing !== 'back' || !early) return openCamera(devices, facing);
+    async open(facing: Facing): Promise<MediaStreamTrack> {
       const opening = early;
       early = null;
-      return opening;
+      if (opening && facing === 'back') return opening;
+      // Many devices run one camera at a time.
+      (await opening?.catch(() => null))?.stop();
+      return openCamera(devices, facing);
     },
   };
 }

@@ -22,13 +22,17 @@ export async function encodeJpeg(canvas: OffscreenCanvas, quality: number): Prom
   return new Uint8Array(await blob.arrayBuffer());
 }
 
-/** Two plain steps average enough pixels, at a fraction of the cost of the browser's smooth scaling. */
-export function encodeThumbnail(picture: CanvasImageSource, upright: Size): Promise<Uint8Array<ArrayBuffer>> {
-  const size = thumbnailSize(upright);
-  const double = drawAt(scaleSize(size, 2), picture).canvas;
-  const { canvas } = drawAt(size, double);
+/** Plain steps of about a half average enough pixels, at a fraction of the cost of the browser's smooth scaling. */
+function shrink(picture: CanvasImageSource, from: Size, to: Size): OffscreenCanvas {
+  if (from.width <= to.width * 2.5) return drawAt(to, picture).canvas;
+  const double = shrink(picture, from, scaleSize(to, 2));
+  const { canvas } = drawAt(to, double);
   double.width = 0;
-  return encodeJpeg(canvas, THUMBNAIL_QUALITY);
+  return canvas;
+}
+
+export function encodeThumbnail(picture: CanvasImageSource, upright: Size): Promise<Uint8Array<ArrayBuffer>> {
+  return encodeJpeg(shrink(picture, upright, thumbnailSize(upright)), THUMBNAIL_QUALITY);
 }
 
 export function cssFont({ size, bold }: Pick<TextLayer, 'size' | 'bold'>): string {

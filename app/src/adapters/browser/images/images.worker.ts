@@ -1,15 +1,11 @@
 import type { Drawing, Layer } from '../../../domain/drawing';
-import { UnreadableMediaError } from '../../../domain/errors';
+import { unreadable } from '../../../domain/errors';
 import type { Size } from '../../../domain/geometry';
 import type { Images } from '../../../ports/Images';
 import { readFile, writeFile } from '../files/opfs';
 import { expose } from '../workers/connect';
 import { blankCanvas, cssFont, encodeJpeg, encodeThumbnail } from './canvas';
 import { decodeReduced } from './decodeReduced';
-
-function unreadable(cause: unknown): never {
-  throw new UnreadableMediaError({ cause });
-}
 
 /** The browser applies the file's orientation tag. */
 async function decode(path: string): Promise<ImageBitmap> {

@@ -14,7 +14,7 @@ import type { FoundCamera } from './findCamera';
 import { createPhotoOutput, storeUltraHdr, storeUpright } from './photos';
 
 /** What the mounted preview lends to a running camera. */
-export interface Viewfinder {
+interface Viewfinder {
   output: CameraPreviewOutput;
   view: () => PreviewView | null;
   held: () => CameraOrientation;

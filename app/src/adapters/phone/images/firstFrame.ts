@@ -1,16 +1,15 @@
 import { createVideoPlayer, type VideoThumbnail } from 'expo-video';
-import { unreadable } from './systemCodec';
+import { unreadable } from '../../../domain/errors';
+import { delay } from '../../shared/delay';
 
 const LOOKS = 100;
 const LOADING_PAUSE_MS = 20;
 const DECODER_PAUSE_MS = 500;
 
-const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
-
 /** Upright and at full size. The caller releases it. */
 export function firstFrame(uri: string): Promise<VideoThumbnail> {
   // Having no decoder free, as just after a recording, looks the same as a damaged clip.
-  return fromNewPlayer(uri).catch(() => pause(DECODER_PAUSE_MS).then(() => fromNewPlayer(uri)));
+  return fromNewPlayer(uri).catch(() => delay(DECODER_PAUSE_MS).then(() => fromNewPlayer(uri)));
 }
 
 async function fromNewPlayer(uri: string): Promise<VideoThumbnail> {
@@ -21,7 +20,7 @@ async function fromNewPlayer(uri: string): Promise<VideoThumbnail> {
     for (let look = 0; look < LOOKS; look++) {
       const [frame] = await player.generateThumbnailsAsync([0]).catch(unreadable);
       if (frame) return frame;
-      await pause(LOADING_PAUSE_MS);
+      await delay(LOADING_PAUSE_MS);
     }
     // This says nothing about the clip, and one that is called unreadable is not kept.
     throw new Error('The player never loaded the clip');

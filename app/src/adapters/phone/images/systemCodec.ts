@@ -2,16 +2,12 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, type SaveOptions } from 'expo-image-manipulator';
 import type { VideoThumbnail } from 'expo-video';
 import { Image } from 'react-native';
-import { UnreadableMediaError } from '../../../domain/errors';
+import { unreadable } from '../../../domain/errors';
 import type { Size } from '../../../domain/geometry';
 import { remove } from '../files/nativeFiles';
 import { writing } from '../files/writing';
 
 export const mayBeTransparent = (path: string) => /\.(png|webp)$/.test(path);
-
-export function unreadable(cause: unknown): never {
-  throw new UnreadableMediaError({ cause });
-}
 
 export async function pictureSize(uri: string): Promise<Size> {
   const size = await Image.getSize(uri).catch(unreadable);

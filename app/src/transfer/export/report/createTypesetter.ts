@@ -1,4 +1,5 @@
 import type { TextLayer } from '../../../domain/drawing';
+import { INVISIBLE } from '../../../domain/typedText';
 import type { PdfWriter } from '../../../formats/pdfWriter';
 import type { Images } from '../../../ports/Images';
 import { breakLines, charactersOf } from './lineBreaks';
@@ -26,10 +27,9 @@ export const LEADING = 1.45;
 export const BASELINE = 1.06;
 
 const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
-const UNSEEN = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 
 function paragraphsOf(text: string): string[] {
-  const plain = text.toWellFormed().normalize('NFC').replace(UNSEEN, '').trim();
+  const plain = text.toWellFormed().normalize('NFC').replace(INVISIBLE, '').trim();
   return plain ? plain.split(/\r\n|[\n\r\u2028\u2029]/).map((part) => part.replace(/\p{Cc}/gu, ' ')) : [];
 }
 
