@@ -1,20 +1,13 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/test';
 import { tour } from './support/tour';
 
 test('axe finds no serious fault on any screen, light or dark', async ({ app, page }) => {
   test.slow();
-  async function faults() {
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-    return violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  }
   await tour(app, async (name) => {
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
-      // Polled, because contrast is low while something fades in.
-      await expect.poll(faults, `${name}, ${colorScheme}`).toEqual([]);
+      await expectAccessible(page, `${name}, ${colorScheme}`);
     }
   });
 });

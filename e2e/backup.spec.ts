@@ -11,6 +11,7 @@ import { testCard } from './support/feeds';
 import { importFiles, pickFiles } from './support/importFiles';
 import { takeShared } from './support/outbox';
 import { expect, test } from './support/test';
+import { watch } from './support/watch';
 
 /** Drags real files in from outside the browser. */
 async function drag(app, files, ...steps) {
@@ -57,6 +58,7 @@ test('a dropped folder is imported upright, and a browser without a Save dialog 
 
 test('an encrypted backup opens with the reference age and tar, and restores on a new install', async ({
   app,
+  baseURL,
   browser,
 }) => {
   const passphrase = 'crème brûlée';
@@ -78,6 +80,7 @@ test('an encrypted backup opens with the reference age and tar, and restores on 
   }
 
   const fresh = new AppPage(await (await browser.newContext()).newPage());
+  const complaints = watch(fresh.page.context(), baseURL);
   await fresh.open();
   await pickFiles(fresh, ['Settings', 'Restore backup'], [backup]);
   await fresh.field('Passphrase').fill('creme brulee');
@@ -89,5 +92,6 @@ test('an encrypted backup opens with the reference age and tar, and restores on 
   const restored = await fresh.storedMedia();
   expect(restored).toEqual(await app.storedMedia());
   for (const { path } of restored) expect(files.map(sha256)).toContain(sha256(await fresh.readStored(path)));
+  expect(complaints).toEqual([]);
   await fresh.page.context().close();
 });

@@ -1,16 +1,11 @@
 import ExifReader from 'exifreader';
 import sharp from 'sharp';
 import { corners, UPRIGHT } from './support/corners';
-import { captured, readClip, recordClip, startRecording, takePhoto } from './support/shooting';
+import { captured, openCamera, readClip, recordClip, startRecording, takePhoto } from './support/shooting';
 import { expect, test } from './support/test';
 import { setVisible } from './support/visibility';
 
-async function openCamera(app) {
-  await app.createProject('Receipts');
-  await app.press('Open camera');
-}
-
-test('3. Photo stays out of the gallery', async ({ app, page }) => {
+test('Photo stays out of the gallery', async ({ app, page }) => {
   const downloads = [];
   page.on('download', (download) => downloads.push(download));
   await openCamera(app);
@@ -26,7 +21,7 @@ test('3. Photo stays out of the gallery', async ({ app, page }) => {
 test.describe('east of Greenwich', () => {
   test.use({ timezoneId: 'Asia/Kolkata' });
 
-  test('4. Portrait orientation', async ({ app, page }) => {
+  test('Portrait orientation', async ({ app, page }) => {
     await openCamera(app);
     const began = Date.now() - 1000;
     const photo = await takePhoto(app);
@@ -49,7 +44,7 @@ test.describe('east of Greenwich', () => {
   });
 });
 
-test('5. Video capture', async ({ app }) => {
+test('Video capture', async ({ app }) => {
   await openCamera(app);
   await app.press('Video');
   const clip = await recordClip(app, 5);
@@ -64,7 +59,7 @@ test('5. Video capture', async ({ app }) => {
 test.describe('without permission', () => {
   test.use({ permissions: [] });
 
-  test('7. Camera denied', async ({ app, context }) => {
+  test('Camera denied', async ({ app, context }) => {
     await openCamera(app);
     await expect(app.text(/needs the camera/)).toBeVisible();
     await expect(app.control('Take photo')).toBeHidden();

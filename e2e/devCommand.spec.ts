@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import fs from 'node:fs';
 import net from 'node:net';
 import path from 'node:path';
 
@@ -9,6 +10,12 @@ async function listen() {
   await once(server, 'listening');
   return { port: server.address().port, close: () => server.close() };
 }
+
+// Expo takes a project's page only from that project's own folder.
+test("the development project's page is the app's", () => {
+  const pageOf = (project) => fs.readFileSync(`${__dirname}/../${project}/public/index.html`, 'utf8');
+  expect(pageOf('dev')).toBe(pageOf('app'));
+});
 
 test('without PostgreSQL, npm run dev says so in one line, serves the app, and stops on Ctrl-C', async () => {
   const [deafDatabase, spare] = [await listen(), await listen()];

@@ -1,5 +1,6 @@
 import { addAuthenticator } from './support/authenticator';
 import { days, openProjectWith } from './support/datedCards';
+import { recordClip } from './support/shooting';
 import { expect, test } from './support/test';
 import { setVisible } from './support/visibility';
 
@@ -30,6 +31,54 @@ test('Locked project', async ({ app, page }) => {
   await authenticator.cancel();
   await beTurnedAway(app);
   await expectNothingShown(page);
+
+  // Compare has the one picker that shows pictures.
+  await openProjectWith(app, 'Open', ['2025-05-05']);
+  await app.press(/^Photo, /, 'Compare', 'Project', 'Private');
+  await expect(app.projectRow('Open')).toBeVisible();
+  expect(await page.locator('body').innerHTML()).not.toMatch(/Secret note|Jan 1, 2024/);
+});
+
+test('the background locks it from the grid, Viewer, a video and each sheet, and one prompt opens it', async ({
+  app,
+  page,
+}) => {
+  await openLockedPhoto(app);
+  await app.press('Close', 'Open camera', 'Video');
+  await recordClip(app, 2);
+  await app.press('Close camera');
+  const prompts = await page.evaluateHandle(() => {
+    const seen = { count: 0 };
+    const get = navigator.credentials.get.bind(navigator.credentials);
+    // The first never answers.
+    navigator.credentials.get = (options) =>
+      seen.count++ === 0 ? new Promise(() => undefined) : get(options);
+    return seen;
+  });
+
+  const places = [
+    [],
+    ['More'],
+    ['More', 'Export'],
+    ['More', 'Rename'],
+    ['More', 'Go to month'],
+    [/^Video, /, 'Play'],
+    ['Next'],
+    ['Move'],
+    ['Delete'],
+    ['Details'],
+  ];
+  for (const controls of places) {
+    await app.press(...controls);
+    await setVisible(page, false);
+    await expectNothingShown(page);
+    await setVisible(page, true);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    if (controls === places[0]) await app.press('Unlock');
+    await app.press('Unlock');
+    await expect(app.text('This project is locked')).toBeHidden();
+  }
+  expect(await prompts.jsonValue()).toEqual({ count: places.length + 1 });
 });
 
 test('a lost passkey does not shut the owner out', async ({ app }) => {

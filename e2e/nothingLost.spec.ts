@@ -1,18 +1,21 @@
 import sharp from 'sharp';
-import { launch } from '../bench/browser';
+import { launchOnDisk } from './support/launchOnDisk';
 import { AppPage } from './support/AppPage';
 import { importFiles } from './support/importFiles';
-import { readClip, startRecording } from './support/shooting';
+import { openCamera, readClip, startRecording } from './support/shooting';
 import { test as base, expect } from './support/test';
 
 // Storage on a real disk: that of Playwright's usual windows is in memory.
 const test = base.extend({
   async context({ launchOptions }, provide) {
-    const context = await launch([...launchOptions.args, '--js-flags=--expose-gc']);
+    const context = await launchOnDisk([...launchOptions.args, '--js-flags=--expose-gc']);
     await provide(context);
     await context.close();
   },
 });
+
+// expo-sqlite says this of a database that a test has damaged or filled.
+test.use({ expectedConsole: /^Finalizing a statement during close failed/ });
 
 async function newTab(context) {
   const app = new AppPage(await context.newPage());
@@ -69,15 +72,10 @@ function fillDatabaseLog({ page }) {
   );
 }
 
-async function openCamera(app) {
-  await app.createProject('Kitchen');
-  await app.press('Open camera');
-}
-
 test('a crash during a burst, and one during a recording, lose nothing that reached the disk', async ({
   app,
 }) => {
-  await openCamera(app);
+  await openCamera(app, 'Kitchen');
   await app.shoot();
   await stallAfterMoves(app, 1);
   for (let shot = 0; shot < 5; shot++) await app.press('Take photo');
@@ -189,7 +187,7 @@ test('a damaged database is set aside, and the library comes back from its files
   app,
   context,
 }) => {
-  await openCamera(app);
+  await openCamera(app, 'Kitchen');
   await app.shoot(2);
   const before = await app.storedMedia();
 

@@ -70,6 +70,12 @@ test('Viewer swipes, zooms, hides its controls, plays video and drags shut', asy
   await drag(page, [320, 400], [60, 700]);
   await expect(app.text('2 of 3')).toBeVisible();
 
+  const left = async () => (await shown(page).boundingBox()).x;
+  const panned = await left();
+  await page.keyboard.press('ArrowLeft');
+  await expect.poll(left).toBeGreaterThan(panned);
+
+  await app.press('Next', 'Previous');
   await page.keyboard.press('ArrowRight');
   await expect(app.text('Jan 1, 2024')).toBeVisible();
   await expect.poll(width).toBe(390);

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { chromiumOptions } from './support/chromium';
+import { expectAccessible } from './support/expectAccessible';
 import { spread } from './support/gestures';
 import { makePremium } from './support/premium';
 import { recordClip, takePhoto } from './support/shooting';
@@ -34,7 +35,7 @@ async function openWithPremium(app) {
   await app.press('Open camera');
 }
 
-test('5. Video capture: the 4K option is locked', async ({ app, page }) => {
+test('Video capture: the 4K option is locked', async ({ app, page }) => {
   await app.createProject('Kitchen');
   await app.press('Open camera');
   for (const [mode, control] of [
@@ -53,7 +54,7 @@ test('5. Video capture: the 4K option is locked', async ({ app, page }) => {
   expect(await recordClip(app, 1)).toMatchObject({ width: 1920, height: 1080 });
 });
 
-test('6. Premium unlocks: HDR, 4K and the manual sliders', async ({ app, page }) => {
+test('Premium unlocks: HDR, 4K and the manual sliders', async ({ app, page }) => {
   await openWithPremium(app);
   const slider = page.getByRole('slider');
   async function brightnessAt(key, reading) {
@@ -63,6 +64,7 @@ test('6. Premium unlocks: HDR, 4K and the manual sliders', async ({ app, page })
   }
 
   await app.press('Manual');
+  await expectAccessible(app.page, 'Manual');
   const under = await brightnessAt('Home', '−2.0 EV');
   const over = await brightnessAt('End', '+2.0 EV');
   await app.press('ISO');

@@ -1,18 +1,21 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { enterPhase, find, launch, press, type } from './support/launch';
 import { gone, originals, pictures, TILE } from './support/looking';
-import { addProject } from './support/seed';
+import { addProject, addVideo } from './support/seed';
 import { testPorts } from './support/testPorts';
 
 const ROW = 'Private, 2 items, Locked';
 const COVER = 'Locked content is hidden';
 const SECRET = { note: 'Secret note', amount: { minor: 98765, currency: 'USD' } };
 
+const seedLocked = (app) => addProject(app, 'Private', { photos: [SECRET, SECRET], locked: true });
+
 async function launchLocked(answer, overrides) {
   const ports = testPorts(overrides);
   const { seeded } = await launch({
     ports,
-    seed: (app) => addProject(app, 'Private', { photos: [SECRET, SECRET], locked: true }),
+    seed: seedLocked,
   });
   ports.deviceLock.answer = answer;
   return { ports, lock: ports.deviceLock, project: seeded };
@@ -38,16 +41,25 @@ test('Locked project', async () => {
 test.each([
   ['the grid', []],
   ['Viewer', [TILE]],
+  ['a playing video', [/^Video, /, 'Play']],
+  ['the menu', ['More']],
+  ['the project editor', ['More', 'Rename']],
   ['Details', [TILE, 'Details']],
   ['the Move sheet', [TILE, 'Move']],
   ['a question', [TILE, 'Delete']],
-  ['the editor', [TILE, 'Edit', 'Rotate']],
-  ['Compare', ['Select', 'Select all', 'More', 'Compare', 'Side by side']],
+  ['the editor', [/^Photo, /, 'Edit', 'Rotate', 'Text']],
+  ['Compare', ['Select', 'Select all', /^Video, /, 'More', 'Compare', 'Side by side']],
   ['the Export sheet', ['More', 'Export', 'CSV']],
 ])('from %s it is covered when inactive, and locked after the background', async (_, route) => {
-  const { ports, lock } = await launchLocked('passed');
-  await press(ROW);
-  await waitFor(() => expect(pictures().length).toBe(2));
+  const { ports } = await launch({
+    async seed(app) {
+      const { id } = await seedLocked(app);
+      await addVideo(app, id, { capturedAt: new Date(2025, 0, 5).toISOString() });
+    },
+  });
+  const lock = ports.deviceLock;
+  await press(/^Private, /);
+  await waitFor(() => expect(pictures().length).toBe(3));
   for (const name of route) await press(name);
   expect(lock.shielded).toBe(true);
 
@@ -182,6 +194,31 @@ test('with authentication cancelled, nothing about it can be changed or found', 
   await launch({ ports });
   await find(ROW);
   expect(originals(ports)).toHaveLength(2);
+});
+
+test("Compare's picker loads nothing of it", async () => {
+  const { ports, seeded } = await launch({
+    seed: (app) => addProject(app, 'Open', { photos: 1 }).then(() => seedLocked(app)),
+  });
+  ports.deviceLock.answer = 'cancelled';
+  const loaded = jest.spyOn(ports.files, 'url');
+  for (const name of ['Open, 1 item', TILE, 'Compare', 'Project', 'Private']) await press(name);
+  await find(ROW);
+  expect(ports.deviceLock.prompts).toBe(1);
+  for (const { id } of seeded.items) expect(loaded.mock.calls.join()).not.toContain(id);
+});
+
+test('a link from another app opens none of its screens', async () => {
+  const { ports, lock, project } = await launchLocked('cancelled');
+  const item = `/items/${project.items[0].id}`;
+  for (const route of ['', item, `${item}/edit`, `${item}/compare`]) {
+    Linking.getInitialURL.mockResolvedValueOnce(`photoorganizer://projects/${project.id}${route}`);
+    await launch({ ports });
+    await find(ROW);
+    expectNothingShown();
+  }
+  expect(await Linking.getInitialURL()).toBeFalsy();
+  expect(lock.prompts).toBe(0);
 });
 
 test('it is not left open while it is being deleted', async () => {

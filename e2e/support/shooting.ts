@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 
+/** From Projects: makes a project, and opens Camera on it. */
+export async function openCamera(app, name = 'Receipts') {
+  await app.createProject(name);
+  await app.press('Open camera');
+}
+
 /** Runs the action, and reads the one original that it adds. */
 export async function captured(app, action: () => Promise<unknown>): Promise<Buffer> {
   const before = (await app.storedMedia()).map(({ path }) => path);

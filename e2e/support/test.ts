@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { AppPage } from './AppPage';
-import { isStray } from './isStray';
 import { serve } from './serve';
+import { watch } from './watch';
 
 export { expect };
 
@@ -22,15 +22,10 @@ export const test = base.extend({
 
   /** The app, open on Projects. Any other warning or error in its console fails the test, as does a stray request. */
   async app({ page, baseURL, expectedConsole }, provide) {
-    const strays = [];
-    page.on('request', (request) => isStray(request, baseURL) && strays.push(request.url()));
-    const complaints = [];
-    page.on('pageerror', (error) => complaints.push(error.stack ?? error.message));
-    page.on('console', (line) => ['warning', 'error'].includes(line.type()) && complaints.push(line.text()));
+    const complaints = watch(page.context(), baseURL);
     const app = new AppPage(page);
     await app.open();
     await provide(app);
     expect(complaints.filter((line) => !expectedConsole.test(line))).toEqual([]);
-    expect(strays).toEqual([]);
   },
 });

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { clip, jpeg } from '../support/seed';
 
-export const FULL_CAMERA = {
+const FULL_CAMERA = {
   canSwitch: true,
   flash: true,
   torch: true,

@@ -1,29 +1,20 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { firstValueFrom } from 'rxjs';
-import { openLibrary } from '../../src/library/openLibrary';
 import * as backups from '../../src/transfer/backup';
 import { nodeCryptography } from '../standIns/nodeCryptography';
 import { fileSink } from '../standIns/nodeFiles';
 import { storagePorts } from '../standIns/storagePorts';
 import { collect, sha256, sourceOf } from './bytes';
 import { addPhoto, addProject, addVideo, jpeg } from './seed';
+import { startLibrary } from './startLibrary';
 import { tempFolder } from './tempFolder';
-
-const open = [];
-
-afterEach(() => Promise.all(open.splice(0).map((library) => library.close())));
 
 export const unwatched = { signal: new AbortController().signal, progress() {} };
 
 /** An empty library, which closes when the test ends. */
-export async function newInstall() {
-  const ports = { ...storagePorts(tempFolder()), cryptography: nodeCryptography };
-  const library = await openLibrary(ports, () => undefined);
-  open.push(library);
-  await library.recovered;
-  return { ports, library };
-}
+export const newInstall = () =>
+  startLibrary({ ...storagePorts(tempFolder()), cryptography: nodeCryptography });
 
 /** Uses every field that a backup has to carry. */
 export async function addEverything(app) {

@@ -1,13 +1,10 @@
 import { chromium, type BrowserContext } from '@playwright/test';
-import fs from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
-import { chromiumOptions } from '../e2e/support/chromium';
+import { chromiumOptions } from './chromium';
+import { folderUntilExit } from './folderUntilExit';
 
 /** A phone-sized Chromium whose storage is on disk. A private window's would be in memory. */
-export async function launch(extraArguments: string[] = []): Promise<BrowserContext> {
-  const profile = fs.mkdtempSync(path.join(os.tmpdir(), 'photo-organizer-bench-'));
-  process.once('exit', () => fs.rmSync(profile, { recursive: true, force: true, maxRetries: 5 }));
+export async function launchOnDisk(extraArguments: string[] = []): Promise<BrowserContext> {
+  const profile = folderUntilExit();
   const context = await chromium.launchPersistentContext(profile, {
     ...chromiumOptions(extraArguments),
     permissions: ['camera', 'microphone'],
