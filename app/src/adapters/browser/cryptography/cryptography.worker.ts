@@ -4,14 +4,18 @@ import { createSHA256, scrypt } from 'hash-wasm';
 import type { Bytes } from '../../../formats/binary';
 import type { Cryptography } from '../../../ports/Cryptography';
 import { expose, transfer } from '../workers/connect';
+import { thenFree } from '../workers/thenFree';
 
 type Chunks = Parameters<Cryptography['seal']>[1];
 
-const handOver = (results: Bytes[]) =>
-  transfer(
-    results,
-    results.map(({ buffer }) => buffer),
+async function cipher(direction: 'encrypt' | 'decrypt', key: Bytes, chunks: Chunks) {
+  const inputs = chunks.map(({ bytes }) => bytes);
+  const results = await thenFree(inputs, () =>
+    chunks.map(({ nonce, bytes }) => chacha20poly1305(key, nonce)[direction](bytes)),
   );
+  const buffers = results.map(({ buffer }) => buffer);
+  return transfer(results, buffers);
+}
 
 const sha256 = createSHA256();
 
@@ -22,13 +26,16 @@ async function resume(state: Uint8Array | null, bytes: Bytes) {
 }
 
 const api = {
-  hashMore: async (state: Uint8Array | null, bytes: Bytes) => (await resume(state, bytes)).save(),
+  hashMore: (state: Uint8Array | null, bytes: Bytes) =>
+    thenFree([bytes], async () => (await resume(state, bytes)).save()),
 
   // The browser's own digest is several times faster, but takes its input only in one piece.
-  hashLast: async (state: Uint8Array | null, bytes: Bytes) =>
-    state
-      ? (await resume(state, bytes)).digest()
-      : bytesToHex(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes))),
+  hashLast: (state: Uint8Array | null, bytes: Bytes) =>
+    thenFree([bytes], async () =>
+      state
+        ? (await resume(state, bytes)).digest()
+        : bytesToHex(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes))),
+    ),
 
   scrypt: (password: Bytes, salt: Bytes, logN: number) =>
     scrypt({
@@ -41,16 +48,8 @@ const api = {
       outputType: 'binary',
     }),
 
-  seal: (key: Bytes, chunks: Chunks) =>
-    handOver(chunks.map(({ nonce, bytes }) => chacha20poly1305(key, nonce).encrypt(bytes))),
-
-  unseal(key: Bytes, chunks: Chunks) {
-    try {
-      return handOver(chunks.map(({ nonce, bytes }) => chacha20poly1305(key, nonce).decrypt(bytes)));
-    } catch {
-      return null;
-    }
-  },
+  seal: (key: Bytes, chunks: Chunks) => cipher('encrypt', key, chunks),
+  unseal: (key: Bytes, chunks: Chunks) => cipher('decrypt', key, chunks).catch(() => null),
 };
 
 export type CryptographyWorker = typeof api;

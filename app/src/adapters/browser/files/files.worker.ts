@@ -1,5 +1,6 @@
 import type { FolderEntry } from '../../../ports/Files';
 import { expose } from '../workers/connect';
+import { thenFree } from '../workers/thenFree';
 import {
   folderAt,
   handleAt,
@@ -25,10 +26,10 @@ const api = {
     writers.set(path, await openWriter(path));
   },
 
-  append(path: string, bytes: Uint8Array) {
+  append(path: string, bytes: Uint8Array<ArrayBuffer>) {
     const writer = writers.get(path);
     if (!writer) throw new Error(`${path} is not open for writing`);
-    return writer.write(bytes);
+    return thenFree([bytes], () => writer.write(bytes));
   },
 
   end(path: string) {
