@@ -73,8 +73,8 @@ export function drawnDevices(): Devices {
   return {
     enumerateDevices: () => Promise.resolve(devices as InputDeviceInfo[]),
     getUserMedia(wanted) {
-      const { deviceId } = wanted?.video as { deviceId: { exact: string } };
-      const camera = cameras.find((one) => one.deviceId === deviceId.exact);
+      const { deviceId, facingMode } = wanted?.video as { deviceId?: { exact: string }; facingMode?: string };
+      const camera = cameras.find((one) => one.deviceId === (deviceId?.exact ?? facingMode));
       if (!camera) return Promise.reject(new DOMException('No such camera', 'NotFoundError'));
       return Promise.resolve(openDrawn(camera, camera.tour));
     },

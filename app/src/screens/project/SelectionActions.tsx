@@ -10,6 +10,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Selection } from '../../domain/media';
+import type { Project } from '../../domain/project';
 import { countOf } from '../../domain/wording';
 import type { SelectionStore } from '../../stores/browsing/SelectionStore';
 import { useStores } from '../../stores/useStores';
@@ -59,6 +60,11 @@ export const SelectionActions = observer(function SelectionActions({
     if (ids[0]) navigator.navigate('Viewer', { projectId, mediaId: ids[0], from: 'playlist' });
   }
 
+  function move(chosen: Selection, to: Project) {
+    selection.end();
+    return items.move(chosen, to);
+  }
+
   async function remove(chosen: Selection) {
     if (await items.remove(chosen)) selection.end();
   }
@@ -78,10 +84,7 @@ export const SelectionActions = observer(function SelectionActions({
           title={`Move ${countOf(selection.count, 'item')} to`}
           exceptId={projectId}
           onClose={close}
-          onPick={(project) => {
-            withChosen((chosen) => items.move(chosen, project))();
-            selection.end();
-          }}
+          onPick={(project) => withChosen((chosen) => move(chosen, project))()}
         />
       )}
       {sheet === 'more' && (

@@ -27,6 +27,15 @@ export function createDarkroom() {
     );
   }
 
+  /** With the other workers idle, one of them makes the thumbnail meanwhile. */
+  async function developAlone(frame: VideoFrame, { thumbPath, ...request }: PhotoRequest) {
+    const copy = frame.clone();
+    const photo = developers((worker) => worker.develop(request, handOver(frame)));
+    const thumbnail = developers((worker) => worker.thumbnail(handOver(copy), thumbPath));
+    await Promise.allSettled([photo, thumbnail]);
+    return thumbnail.then(() => photo);
+  }
+
   return {
     setAside,
 
@@ -43,7 +52,9 @@ export function createDarkroom() {
       request: PhotoRequest,
     ): Promise<TakenPhoto> {
       try {
-        const waits = ++developing > size && middle instanceof VideoFrame;
+        if (++developing === 1 && middle instanceof VideoFrame && bracket.length === 0)
+          return await developAlone(middle, request);
+        const waits = developing > size && middle instanceof VideoFrame;
         const negative = waits ? await setAside(middle, request) : middle;
         return await developers((worker) =>
           worker.develop(request, handOver(negative), ...bracket.map(handOver)),

@@ -7,6 +7,8 @@ import { expose } from '../workers/connect';
 import { mergeBracket } from './hdr/mergeBracket';
 import { copyOut, park, print, type Negative, type Print } from './negatives';
 
+type Order = Omit<PhotoRequest, 'thumbPath'> & { thumbPath?: string };
+
 const pixelsOf = (context: Print) => context.getImageData(0, 0, context.canvas.width, context.canvas.height);
 
 async function merge(middle: Print, bracket: Negative[]): Promise<Print> {
@@ -22,23 +24,26 @@ const api = {
   copyOut,
   park,
 
-  async develop(request: PhotoRequest, negative: Negative, ...bracket: Negative[]): Promise<TakenPhoto> {
+  async thumbnail(frame: VideoFrame, path: string) {
+    const size = { width: frame.displayWidth, height: frame.displayHeight };
+    await writeFile(path, await encodeThumbnail(frame, size).finally(() => frame.close()));
+  },
+
+  async develop(request: Order, negative: Negative, ...bracket: Negative[]): Promise<TakenPhoto> {
     const middle = await print(negative);
     // Whatever spoils a merge, the middle frame is still a photo.
     const merged = bracket.length > 0 ? await merge(middle, bracket).catch(() => null) : null;
     const { canvas } = merged ?? middle;
     const size = { width: canvas.width, height: canvas.height };
     const [thumbnail, jpeg] = await Promise.all([
-      encodeThumbnail(canvas, size),
+      request.thumbPath ? encodeThumbnail(canvas, size) : null,
       encodeJpeg(canvas, PHOTO_QUALITY),
     ]);
     // Frees the pixels now. The collector would leave them for the length of a burst.
     canvas.width = 0;
 
-    const writes = [
-      writeFile(request.filePath, withCaptureTime(jpeg, request.capturedAt)),
-      writeFile(request.thumbPath, thumbnail),
-    ];
+    const writes = [writeFile(request.filePath, withCaptureTime(jpeg, request.capturedAt))];
+    if (request.thumbPath && thumbnail) writes.push(writeFile(request.thumbPath, thumbnail));
     // A failure is reported once both have ended, so that clearing up misses neither.
     await Promise.all(writes).finally(() => Promise.allSettled(writes));
     return { ...size, hdr: merged !== null };

@@ -1,5 +1,3 @@
-import type { Facing } from '../../../ports/Camera';
-
 export type Devices = Pick<MediaDevices, 'enumerateDevices' | 'getUserMedia'>;
 
 export const UHD = { long: 3840, short: 2160 };
@@ -11,31 +9,33 @@ export function stopTracks(stream: MediaStream) {
   for (const track of stream.getTracks()) track.stop();
 }
 
-/** A computer's cameras face no way in particular: its first counts as the back, and the next as the front. */
-async function findCameras(devices: Devices): Promise<Record<Facing, string | undefined>> {
-  const cameras = (await devices.enumerateDevices()).filter(({ kind }) => kind === 'videoinput');
-  const faces = (way: string) => (camera: Partial<InputDeviceInfo>) =>
-    camera.getCapabilities?.().facingMode?.includes(way);
-  const back = cameras.find(faces('environment')) ?? cameras[0];
-  const others = cameras.filter((camera) => camera !== back);
-  return { back: back?.deviceId, front: (others.find(faces('user')) ?? others[0])?.deviceId };
+/** They have no ids until the user has allowed one. */
+async function listCameras(devices: Devices): Promise<Partial<InputDeviceInfo>[]> {
+  return (await devices.enumerateDevices()).filter(({ kind, deviceId }) => kind === 'videoinput' && deviceId);
+}
+
+/** Left to the browser, since listing cameras is slow. On a computer it gives the user's preferred one. */
+export const BACK_CAMERA = { facingMode: 'environment' };
+
+/** A computer's cameras face no way in particular, so any but the back one counts. */
+export async function frontCamera(
+  devices: Devices,
+  backId: string | undefined,
+): Promise<MediaTrackConstraints> {
+  const others = (await listCameras(devices)).filter(({ deviceId }) => deviceId !== backId);
+  const front = others.find((camera) => camera.getCapabilities?.().facingMode?.includes('user')) ?? others[0];
+  return front ? { deviceId: { exact: front.deviceId } } : { facingMode: 'user' };
 }
 
 /** Whether opening a camera would show no prompt. */
 export async function isCameraAllowed(devices: Devices): Promise<boolean> {
-  if ((await findCameras(devices)).back) return true;
+  if ((await listCameras(devices)).length > 0) return true;
   return (await navigator.permissions.query({ name: 'camera' })).state === 'granted';
 }
 
 /** Opens a camera at its full size. */
-export async function openCamera(devices: Devices, facing: Facing): Promise<MediaStreamTrack> {
-  // Cameras have no ids until the user has allowed one.
-  const id = (await findCameras(devices))[facing];
-  const video = {
-    ...(id ? { deviceId: { exact: id } } : { facingMode: facing === 'back' ? 'environment' : 'user' }),
-    width: BEYOND_ANY_CAMERA,
-    height: BEYOND_ANY_CAMERA,
-  };
+export async function openCamera(devices: Devices, which: MediaTrackConstraints): Promise<MediaStreamTrack> {
+  const video = { ...which, width: BEYOND_ANY_CAMERA, height: BEYOND_ANY_CAMERA };
   const zooming = { ...video, zoom: true };
   const stream = await devices.getUserMedia({ video: zooming }).catch(async (failure: unknown) => {
     // Zoom is a permission of its own, and its refusal fails the whole request.
@@ -48,7 +48,7 @@ export async function openCamera(devices: Devices, facing: Facing): Promise<Medi
 }
 
 export async function hasFrontCamera(devices: Devices): Promise<boolean> {
-  return (await findCameras(devices)).front !== undefined;
+  return (await listCameras(devices)).length > 1;
 }
 
 export function sizeForClips(track: MediaStreamTrack, uhd: boolean): Promise<void> {

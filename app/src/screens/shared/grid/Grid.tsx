@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import {
+  useCallback,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -20,8 +21,11 @@ import { MonthHeader } from './MonthHeader';
 import { Scrubber } from './Scrubber';
 import { Tile, type TileActions } from './Tile';
 
-/** How far beyond the screen rows are made ready, in screens. */
+/** How far beyond the screen rows are made ready, in screens: the way it is moving, and the other. */
 const AHEAD = 1.5;
+const BEHIND = 0.4;
+/** The items are read about this many at a time. */
+const READ_STEP = 24;
 /** After opening or a jump, what is on screen loads alone for this long. */
 const HEAD_START_MS = 150;
 const SCRUBBER_FROM_SCREENS = 4;
@@ -43,11 +47,11 @@ export const Grid = observer(function Grid({ ref, items, selection, onOpen }: Pr
   const maxOffset = Math.max(0, layout.height - height);
 
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const scrollTo = (y: number) => scroller.current?.scrollTo({ y, animated: false });
+  const scrollTo = useCallback((y: number) => scroller.current?.scrollTo({ y, animated: false }), []);
   useImperativeHandle(ref, () => ({ showMonth: (month) => scrollTo(layout.topOf(month)) }));
 
   const exactOffset = useSharedValue(0);
-  const [view, setView] = useState({ offset: 0, justLanded: true });
+  const [view, setView] = useState({ offset: 0, downwards: true, justLanded: true });
   const offset = clamp(view.offset, 0, maxOffset);
   const pinned = layout.monthAt(offset);
 
@@ -56,8 +60,8 @@ export const Grid = observer(function Grid({ ref, items, selection, onOpen }: Pr
     if (layoutMeasurement.height === 0) return;
     exactOffset.set(y);
     const moved = Math.abs(y - view.offset);
-    if (moved > layout.tile / 2 || layout.monthAt(y) !== pinned)
-      setView({ offset: y, justLanded: moved > height * (AHEAD + 1) });
+    if (moved > layout.tile || layout.monthAt(y) !== pinned)
+      setView({ offset: y, downwards: y > view.offset, justLanded: moved > height * (AHEAD + 1) });
   }
 
   useEffect(() => {
@@ -66,13 +70,16 @@ export const Grid = observer(function Grid({ ref, items, selection, onOpen }: Pr
     return () => clearTimeout(timer);
   }, [view]);
 
-  const margin = view.justLanded ? 0 : height * AHEAD;
-  const span = [offset - margin, offset + height + margin] as const;
+  const margin = (ahead: boolean) =>
+    view.justLanded ? 0 : Math.max(layout.tile, height * (ahead ? AHEAD : BEHIND));
+  const span = [offset - margin(!view.downwards), offset + height + margin(view.downwards)] as const;
   const rows = layout.rowsBetween(...span);
   const first = rows[0]?.first ?? 0;
   const half = Math.ceil(rows.reduce((sum, row) => sum + row.count, 0) / 2);
-  const reach = view.justLanded ? half : Math.ceil(half * 1.5);
-  useEffect(() => items.moveTo(first + half, reach), [items, first, half, reach]);
+  const middle = view.justLanded ? first + half : Math.round((first + half) / READ_STEP) * READ_STEP;
+  const reach = view.justLanded ? half : (Math.ceil(half / READ_STEP) + 1) * READ_STEP;
+  useEffect(() => items.moveTo(middle, reach), [items, middle, reach]);
+  const opening = view.justLanded && view.offset === 0 && view.downwards;
 
   // Keyed by item, so that a picture moves along, and does not load again, when one is added before it.
   const tilesOf = (row: TileRow) =>
@@ -114,7 +121,7 @@ export const Grid = observer(function Grid({ ref, items, selection, onOpen }: Pr
             ),
           )}
       </ScrollView>
-      {pinned && maxOffset > height * SCRUBBER_FROM_SCREENS && (
+      {pinned && !opening && maxOffset > height * SCRUBBER_FROM_SCREENS && (
         <Scrubber
           offset={exactOffset}
           maxOffset={maxOffset}

@@ -1,6 +1,6 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { clamp } from '../../../domain/geometry';
 import { DragArea } from '../../../ui/DragArea';
@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** A handle on the grid's edge that crosses the whole project. "Go to month" does the same by button. */
-export function Scrubber({ offset, maxOffset, height, monthName, onScrub }: Props) {
+export const Scrubber = memo(function Scrubber({ offset, maxOffset, height, monthName, onScrub }: Props) {
   const colors = useColors();
   const [held, setHeld] = useState(false);
   const heldAt = useRef(0);
@@ -54,10 +54,12 @@ export function Scrubber({ offset, maxOffset, height, monthName, onScrub }: Prop
       </DragArea>
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrubber: {
+    // On a layer of its own, so that a browser does not paint the grid again at each move.
+    ...Platform.select<object>({ web: { willChange: 'transform' } }),
     position: 'absolute',
     top: HEADER_HEIGHT,
     right: 0,

@@ -1,7 +1,7 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Play from 'lucide-react-native/icons/play';
 import { observer } from 'mobx-react-lite';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { MediaItem } from '../../../domain/media';
 import { formatMoney } from '../../../domain/money';
 import { formatDuration } from '../../../domain/wording';
@@ -72,6 +72,8 @@ function Badge({ glyph, text }: { glyph?: Glyph; text?: string }) {
 
 const styles = StyleSheet.create({
   tile: {
+    // Tells a browser that nothing in a tile affects the layout of the others.
+    ...Platform.select<object>({ web: { contain: 'size layout' } }),
     position: 'absolute',
     flexDirection: 'row',
     flexWrap: 'wrap',
