@@ -6,9 +6,10 @@ import { plainTyping } from './typedText';
 /** Keeps a sum of amounts exact. */
 const MAX_DIGITS = 12;
 
-const SIGN = String.raw`(?:\p{L}{1,3}\.(?= )|[\p{L}\p{Sc}]{1,3})`;
+/** The dot in "Rs.500" ends the abbreviation. After a symbol or a code, as in "$.50", it marks decimals. */
+const SIGN = String.raw`(?:\p{L}{1,3}\.(?= )|(?![A-Z]{3})\p{L}{1,3}\.|[\p{L}\p{Sc}]{1,3})`;
 const AMOUNT = new RegExp(
-  String.raw`^([-+]?) ?(${SIGN})? ?(-?) ?([.,]?\d(?:[\d.,'’ ]*\d)?)(?:[.,]-{0,2})?(-?) ?(${SIGN})?\.?$`,
+  String.raw`^([-+]?) ?(${SIGN})? ?(-?) ?([.,]?\d(?:[\d.,'’ ]*\d)?)(?:[.,]-{0,2}|/-)?(-?) ?(${SIGN})?\.?$`,
   'u',
 );
 /** In threes, or in twos and a last three as in India, with one kind of mark. */

@@ -16,6 +16,9 @@ test.each([
   ['2021-03-04 15.06.07 (2).jpg', local(15, 6, 7)],
   ['PXL_20210304_150607123.jpg', local(15, 6, 7)],
   ['IMG-20210304-WA0001.jpg', local(12)],
+  ['2021-03-04 45.99 Hardware.jpg', local(12)],
+  ['2021-03-04 9.75 Lunch.jpg', local(12)],
+  ['2021-03-04_987654.jpg', local(12)],
   ['Screenshot 2021-03-04 at 3.06.07\u202fPM.png', local(15, 6, 7)],
   ['Screenshot 2021-03-04 at 12.06.07 AM.png', local(0, 6, 7)],
 ])('%s is read', (text, time) => expect(parseShotDate(text)).toBe(time));
@@ -27,6 +30,7 @@ test.each([
   '1970:01:01 00:00:00',
   '2021:02:30 10:00:00',
   'IMG_2021.jpg',
+  'Scan 14-03-2021_10-06-07.png',
   'order 2021030412.jpg',
   '120210304.jpg',
 ])('"%s" is no date', (text) => expect(parseShotDate(text)).toBeNull());

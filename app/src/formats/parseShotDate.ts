@@ -1,8 +1,11 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
-const DAY = /(?<!\d)((?:18|19|20)\d\d)(?:[:./_-] ?(\d\d?)[:./_-] ?(\d\d?)|(\d\d)(\d\d))/;
-const TIME = /^(?:[\sT:_-]*|\sat\s)(?:(\d\d?)[:._-] ?(\d\d?)(?:[:._-] ?(\d\d?))?|(\d\d)(\d\d)(\d\d))/;
+/** Year first. After a day and a month, as in "14-03-2025_10-06", what follows the year is a time. */
+const DAY =
+  /(?<!\d)((?:18|19|20)\d\d)(?:(?<!(?<!\d)(?:\d\d?[./_-]){2}\d{4})[:./_-] ?(\d\d?)[:./_-] ?(\d\d?)|(\d\d)(\d\d))/;
+const TIME =
+  /^(?:[\sT:_-]*|\sat\s)(?:([01]?\d|2[0-4])[:._-] ?([0-5]?\d)(?:[:._-] ?([0-5]?\d))?(?!\d)|([01]\d|2[0-4])([0-5]\d)([0-5]\d))/;
 const ENDING = /^(\.\d+)?\s*([ap]m\b)?\s*(Z|[+-](?:0\d|1[0-4]):?[0-5]\d$)?/i;
 
 /** What a clock that was never set says. */

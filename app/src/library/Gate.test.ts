@@ -47,7 +47,14 @@ const GUARDED = {
 /** These neither show nor change what a locked project holds. The tests below cover those that come close. */
 const FREE = [
   ...['items.search', 'items.countAddedSince', 'projects.create', 'projects.markUsed', 'projects.merge'],
-  ...['intake.stage', 'intake.inspect', 'intake.add', 'intake.discard', 'intake.known'],
+  ...[
+    'intake.stage',
+    'intake.inspect',
+    'intake.add',
+    'intake.discard',
+    'intake.known',
+    'intake.giveBackDetails',
+  ],
   ...['library.check', 'library.unreadableBytes', 'library.withScratch', 'library.close'],
 ];
 

@@ -33,7 +33,7 @@ export interface Library {
   removeUnreadable(projectIds: readonly string[]): Promise<void>;
   /** Lends a folder of `Files`, which is removed afterwards or at the next start. */
   withScratch<T>(use: (folder: string) => Promise<T>): Promise<T>;
-  /** Projects, media and settings. The entitlement stays. Locks are checked at the call. */
+  /** All but the entitlement. Locks are checked at the call. What is made after that stays, and this throws. */
   deleteAll(work?: Work): Promise<void>;
   close(): Promise<void>;
 }
@@ -68,7 +68,7 @@ export interface Items {
   /** The `offset` at which `page` gives this item. */
   offsetInMonth(item: MediaItem): Promise<number>;
   /** In batches, in the order of the ids. The lock is checked at the call, so authorised work finishes. */
-  read(selection: Selection): AsyncIterable<MediaItem[]>;
+  read(selection: Selection, batchSize?: number): AsyncIterable<MediaItem[]>;
   /** Items whose note holds the text, whatever its case or accents, newest first. Skips closed projects. */
   search(text: string, limit: number): Promise<MediaItem[]>;
   countAddedSince(time: string | null): Promise<number>;
@@ -90,6 +90,17 @@ export type Staged = Pick<MediaItem, 'id' | 'projectId' | 'kind' | 'filePath' | 
 export type MediaFacts = Pick<MediaItem, 'width' | 'height'> &
   Partial<Omit<MediaItem, keyof Staged | 'sizeBytes'>>;
 
+export interface Known extends Pick<MediaItem, 'addedAt'> {
+  /** Its original is there, at the size that the row gives. */
+  hasFile: boolean;
+}
+
+/** What a backup says of an item that its file cannot. */
+export type Remembered = Pick<
+  MediaItem,
+  'id' | 'capturedAt' | 'filedAt' | 'addedAt' | 'orientation' | 'hdr' | 'manual' | 'note' | 'amount'
+> & { edited: { edit: Edit } | null };
+
 /** The one way in, for captures, imports and restores. Adding is allowed while locked. */
 export interface Intake {
   /** Touches no disk. Only a capture is adopted after a crash: a half-made copy still has its source. */
@@ -105,8 +116,10 @@ export interface Intake {
   /** If this fails, the staged files are deleted. A file at `facts.edited.filePath` is moved in too. */
   add(staged: Staged, facts: MediaFacts): Promise<MediaItem>;
   discard(staged: Staged): Promise<void>;
-  /** Those of these ids that the library holds, in any project, with their file. */
-  known(ids: readonly string[]): Promise<Set<string>>;
+  /** Those of these ids that the library holds, in any project. */
+  known(ids: readonly string[]): Promise<Map<string, Known>>;
+  /** For an item whose row was made again from its file alone. */
+  giveBackDetails(earlier: Remembered): Promise<void>;
   /** For finding duplicates: the project's items by size. The lock is checked at the outer call. */
   findBySize(projectId: string): (sizeBytes: number) => Promise<MediaItem[]>;
 }

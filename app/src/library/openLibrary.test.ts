@@ -220,6 +220,15 @@ describe('deleting', () => {
     expect([app.files(), current(app.library.bytesUsed$)]).toEqual([files, bytesUsed]);
   });
 
+  test('everything says so if a project made meanwhile is kept', async () => {
+    const app = await startLibrary();
+    await addProject(app, 'A', { photos: 1 });
+    let adding;
+    const work = { signal: new AbortController().signal, progress: () => (adding ??= addProject(app, 'B')) };
+    await expect(app.library.deleteAll(work)).rejects.toThrow('was kept');
+    expect(current(app.library.projects.all$)).toMatchObject([{ name: 'B' }]);
+  });
+
   test('everything keeps only the entitlement', async () => {
     const app = await startLibrary();
     await addProject(app, 'A', { photos: 2 });

@@ -1,3 +1,4 @@
+import { UserError } from '../domain/errors';
 import type { Step } from './database/schemas';
 import { createIntake } from './intake/createIntake';
 import { createItems } from './items/createItems';
@@ -45,6 +46,8 @@ export async function openLibrary(ports: LibraryPorts, onWaiting: () => void): P
       const steps: Step[] = [];
       for (const { id } of projects) steps.push(...(await stepsToRemoveProject(parts, id)));
       await journal.run([...steps, { kind: 'wipe' }], work);
+      if (catalog.projects.length > 0)
+        throw new UserError('What you added after choosing to delete was kept. The rest is deleted.');
     },
 
     async close() {

@@ -1,15 +1,16 @@
 import type { EditedCopy } from '../../domain/media';
-import { toItem, type ItemDocument, type ItemRow } from '../database/schemas';
+import { toItem, type ItemDocument } from '../database/schemas';
 import { checkedTime } from '../items/newItem';
 import { eraseRemovedItems } from '../jobs/removeItems';
 import { settledRows } from '../jobs/settle';
-import type { Intake, MediaFacts, Staged } from '../Library';
+import type { Intake, Known, MediaFacts, Staged } from '../Library';
 import type { Parts } from '../openParts';
 import { derivedPaths, isCapture, stagedFor } from '../paths';
 import { reviveProject } from '../projects/saveProject';
 import { batches, forAll, undoOnFailure } from '../tasks';
 import { admit, rowFor, removeStaged } from './admit';
-import { inspect } from './inspect';
+import { giveBackDetails, giveBackFiles } from './giveBack';
+import { inspect, nullIfUnreadable } from './inspect';
 
 /** Shots pressed within one millisecond each get their own, so that a burst keeps its order. */
 function createShotClock() {
@@ -36,12 +37,12 @@ export function createIntake(parts: Parts): Intake {
     const [existing] = await settledRows(parts, [staged.id]);
     if (!existing) return addNew(staged, facts);
     const item = await rowFor(parts, staged, facts);
-    await giveBackFiles(existing, staged, facts);
+    await giveBackFiles(parts, existing, staged, facts);
     return item;
   }
 
   async function addNew(staged: Staged, facts: MediaFacts): Promise<ItemDocument> {
-    const edited = facts.edited && (await takeEditedCopy(staged, facts.edited));
+    const edited = facts.edited && (await takeEditedCopy(staged, facts.edited).catch(nullIfUnreadable));
     const item = await rowFor(parts, staged, { ...facts, edited });
     await admit(parts, staged, item);
     return item;
@@ -53,18 +54,6 @@ export function createIntake(parts: Parts): Intake {
     await files.remove(filePath);
     await files.move(copy.filePath, filePath);
     return { ...copy, filePath, sizeBytes: (await files.size(filePath)) ?? 0 };
-  }
-
-  /** A row that has lost its files gets them back, and keeps all else that it says. */
-  async function giveBackFiles(row: ItemRow, staged: Staged, { edited }: MediaFacts) {
-    const fill = async (from: string, to: string) => {
-      await ((await files.size(to)) === null ? files.move(from, to) : files.remove(from));
-    };
-    if (edited && row.edited?.sizeBytes === edited.sizeBytes)
-      await fill(edited.filePath, row.edited.filePath);
-    // The staged thumbnail is of the original, which an edited item does not show.
-    if (row.edited || row.thumbPath !== staged.thumbPath) await files.remove(staged.thumbPath);
-    await fill(staged.filePath, row.filePath);
   }
 
   /** Only what is still arriving is removed, so discarding an item that was added harms nothing. */
@@ -101,16 +90,18 @@ export function createIntake(parts: Parts): Intake {
       ),
 
     async known(ids) {
-      const known = new Set<string>();
+      const known = new Map<string, Known>();
       for (const batch of batches(ids)) {
         await catalog.change(async () =>
-          forAll(await settledRows(parts, batch), async ({ id, filePath }) => {
-            if ((await files.size(filePath)) !== null) known.add(id);
+          forAll(await settledRows(parts, batch), async ({ id, filePath, sizeBytes, addedAt }) => {
+            known.set(id, { addedAt, hasFile: (await files.size(filePath)) === sizeBytes });
           }),
         );
       }
       return known;
     },
+
+    giveBackDetails: (earlier) => giveBackDetails(parts, earlier),
 
     findBySize(projectId) {
       gate.requireOpen(projectId);

@@ -1,7 +1,7 @@
 import { UnreadableMediaError } from '../../domain/errors';
 import { resolutionOf } from '../../domain/resolution';
 import { probeVideo } from '../../formats/probeVideo';
-import { withSource } from '../../formats/readAll';
+import { withSource } from '../../formats/withSource';
 import type { Intake, Staged } from '../Library';
 import type { Parts } from '../openParts';
 import { isCopy } from '../paths';

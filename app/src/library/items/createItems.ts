@@ -3,16 +3,20 @@ import { foldForSearch } from '../../domain/searchText';
 import { toItem } from '../database/schemas';
 import type { Journal } from '../jobs/Journal';
 import { stepsToRemove } from '../jobs/removeItems';
-import { rowsToRead } from '../jobs/settle';
+import { requireItem, rowsToRead } from '../jobs/settle';
 import type { Items } from '../Library';
 import type { Parts } from '../openParts';
 import { batches } from '../tasks';
 import { createUrl } from './createUrl';
 import { checkedDetails, checkedTime } from './newItem';
-import { requireItem, saveEdit } from './saveEdit';
+import { saveEdit } from './saveEdit';
 
-async function* readBatches(parts: Parts, { projectId, ids }: Selection): AsyncIterable<MediaItem[]> {
-  for (const batch of batches(ids)) {
+async function* readBatches(
+  parts: Parts,
+  { projectId, ids }: Selection,
+  size?: number,
+): AsyncIterable<MediaItem[]> {
+  for (const batch of batches(ids, size)) {
     const rows = await rowsToRead(parts, batch);
     const inProject = new Map(
       rows.filter((row) => row.projectId === projectId).map((row) => [row.id, toItem(row)]),
@@ -47,9 +51,9 @@ export function createItems(parts: Parts, journal: Journal): Items {
       return toItem(row);
     },
 
-    read(selection) {
+    read(selection, batchSize) {
       gate.requireOpen(selection.projectId);
-      return readBatches(parts, selection);
+      return readBatches(parts, selection, batchSize);
     },
 
     async search(text, limit) {

@@ -1,19 +1,11 @@
 import type { Drawing } from '../../domain/drawing';
-import { UserError } from '../../domain/errors';
 import { PHOTO_QUALITY } from '../../domain/media';
 import type { ItemRow } from '../database/schemas';
-import { settle, settledRows } from '../jobs/settle';
+import { requireItem, settle } from '../jobs/settle';
 import type { Items } from '../Library';
 import type { Parts } from '../openParts';
 import { derivedPaths } from '../paths';
 import { bestEffort } from '../tasks';
-
-/** It runs inside a change of the catalog. */
-export async function requireItem(parts: Parts, id: string): Promise<ItemRow> {
-  const [row] = await settledRows(parts, [id]);
-  if (!row) throw new UserError('That item has been deleted.');
-  return row;
-}
 
 /** The original may have moved since the drawing was made. */
 function from(path: string, drawing: Drawing): Drawing {

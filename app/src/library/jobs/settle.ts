@@ -1,3 +1,4 @@
+import { UserError } from '../../domain/errors';
 import type { ItemRow } from '../database/schemas';
 import type { Parts } from '../openParts';
 import { homePath } from '../paths';
@@ -35,6 +36,12 @@ export async function settledRows(parts: Parts, ids: readonly string[]): Promise
   if (!rows.some((row) => row.unsettled)) return rows;
   await settleRows(parts, rows);
   return parts.database.items.byIds(ids);
+}
+
+export async function requireItem(parts: Parts, id: string): Promise<ItemRow> {
+  const [row] = await settledRows(parts, [id]);
+  if (!row) throw new UserError('That item has been deleted.');
+  return row;
 }
 
 /** For reading, which goes on even while the disk is too full to finish a move. It takes its own turn. */

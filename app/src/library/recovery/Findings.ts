@@ -11,7 +11,7 @@ const WORDING = {
   capture: (count: number, where: string) =>
     `Saved ${countOf(count, 'capture')}${where} that the app had not finished saving when it stopped.`,
   orphan: (count: number, where: string) =>
-    `Brought back ${items(count)}${where} from the files alone. Notes, amounts and corrected dates could not be brought back.`,
+    `Brought back ${items(count)}${where} from the files alone. Notes, amounts and corrected dates come back only by restoring a backup.`,
   editedCopy: (count: number) => `Kept ${countOf(count, 'edited picture')} separately from the original.`,
   misplaced: (count: number, where: string) => `Found the misplaced files of ${items(count)}${where}.`,
   edit: (count: number) => `Made ${countOf(count, 'edited picture')} again.`,
@@ -20,7 +20,7 @@ const WORDING = {
   missing: (count: number, where: string) =>
     `The photo or video is missing for ${items(count)}${where}. Restoring a backup brings back those that it holds.`,
   changed: (count: number, where: string) =>
-    `The file seems damaged for ${items(count)}${where}. It was left as it is.`,
+    `The file seems damaged for ${items(count)}${where}. It was left as it is. Restoring a backup mends those that it holds.`,
   empty: (count: number, where: string) =>
     `The app stopped before it could save anything of ${countOf(count, 'capture')}${where}.`,
   unreadable: (count: number, where: string) =>

@@ -1,6 +1,6 @@
 import { isCutOff } from '../../formats/isCutOff';
 import { probeVideo } from '../../formats/probeVideo';
-import { withSource } from '../../formats/readAll';
+import { withSource } from '../../formats/withSource';
 import type { Files } from '../../ports/Files';
 import { inspect, nullIfUnreadable } from '../intake/inspect';
 import { isFileable } from '../items/newItem';

@@ -3,4 +3,4 @@ export { isAge as isEncrypted } from '../../formats/age/age';
 export { readBackup, unlockBackup, withoutLocked } from './readBackup';
 export { fits, restoreBackup, type RestoreResult } from './restoreBackup';
 export { takeSnapshot } from './takeSnapshot';
-export { writeBackup, type BackupResult } from './writeBackup';
+export { writeBackup } from './writeBackup';

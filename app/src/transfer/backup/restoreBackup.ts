@@ -1,12 +1,12 @@
 import { firstValueFrom } from 'rxjs';
-import { UnreadableMediaError } from '../../domain/errors';
+import { DiskFullError, UnreadableMediaError } from '../../domain/errors';
 import type { Work } from '../../domain/work';
 import { chunksOf } from '../../formats/chunksOf';
 import { nullIfDamaged } from '../../formats/DamagedError';
-import type { Library } from '../../library/Library';
+import type { Known, Library } from '../../library/Library';
 import type { Ports } from '../../ports/Ports';
 import { inParallel } from '../inParallel';
-import { leavesRoom, needRoom } from '../needRoom';
+import { leavesRoom, shareRoom } from '../room';
 import { sha256Of } from '../sha256Of';
 import type { Manifest } from './format';
 import type { BackedUpItem, Backup, ListedFile } from './readBackup';
@@ -24,6 +24,7 @@ export interface RestoreResult {
   alreadyHere: number;
   /** Added as they were shot, because their edited copy is damaged. */
   withoutEdit: number;
+  withoutRoom: number;
   shortfall: Shortfall;
 }
 
@@ -33,7 +34,7 @@ const sizeOf = ({ files }: BackedUpItem) =>
 async function* itemsOf({ intake }: Library, backup: Backup, signal: AbortSignal) {
   for await (const items of backup.items(signal)) {
     const known = await intake.known(items.map(({ record }) => record.id));
-    for (const item of items) yield { ...item, isKnown: known.has(item.record.id) };
+    for (const item of items) yield { ...item, known: known.get(item.record.id) };
   }
 }
 
@@ -47,7 +48,7 @@ export async function fits(
   if (leavesRoom(free, backup.size)) return true;
   let needed = 0;
   for await (const item of itemsOf(library, backup, signal)) {
-    if (!item.isKnown && !leavesRoom(free, (needed += sizeOf(item)))) return false;
+    if (!item.known?.hasFile && !leavesRoom(free, (needed += sizeOf(item)))) return false;
   }
   return true;
 }
@@ -56,14 +57,21 @@ async function mergeProjects(library: Library, { projects }: Manifest) {
   for (const { itemCount, ...project } of projects) await library.projects.merge(project);
 }
 
-/** Adds what the library lacks and overwrites nothing, so running it again finishes an interrupted one. */
+/** Adds what the library lacks and overwrites nothing sound, so running it again finishes an interrupted one. */
 export async function restoreBackup(
   { library, ports }: Target,
   backup: Backup,
   work: Work,
 ): Promise<RestoreResult> {
   const { manifest } = backup;
-  const result = { added: 0, alreadyHere: 0, withoutEdit: 0, shortfall: new Shortfall(manifest) };
+  const result = {
+    added: 0,
+    alreadyHere: 0,
+    withoutEdit: 0,
+    withoutRoom: 0,
+    shortfall: new Shortfall(manifest),
+  };
+  const withRoom = shareRoom(ports.files);
   let bytesDone = 0;
   const advance = (bytes: number) => work.progress((bytesDone += bytes), backup.size);
 
@@ -84,11 +92,11 @@ export async function restoreBackup(
     }
   }
 
-  async function restoreItem({ record, files }: BackedUpItem, scratch: string) {
+  async function addItem({ record, files }: BackedUpItem, scratch: string) {
     const { id, projectId, format, capturedAt, file, thumbnail, edited, ...facts } = record;
     const staged = library.intake.stage({ id, projectId, format, capturedAt, origin: 'copy' });
     try {
-      if (!(await extract(files.original, staged.filePath))) return;
+      if (!(await extract(files.original, staged.filePath))) throw new UnreadableMediaError();
       const filePath = `${scratch}/${id}.jpg`;
       const copy =
         edited && files.edited && (await extract(files.edited, filePath))
@@ -102,16 +110,20 @@ export async function restoreBackup(
           : null;
       // The library makes an edited photo's thumbnail itself, and a missing one when it is first needed.
       if (!edited) await extract(files.thumbnail, staged.thumbPath);
-      await library.intake.add(staged, { ...facts, edited: copy });
-      result.added++;
-      if (edited && !copy) result.withoutEdit++;
-      result.shortfall.found(projectId);
-    } catch (failure) {
-      // It was already damaged when it was backed up.
-      if (!(failure instanceof UnreadableMediaError)) throw failure;
+      const added = await library.intake.add(staged, { ...facts, edited: copy });
+      if (edited && !added.edited) result.withoutEdit++;
     } finally {
       await library.intake.discard(staged);
     }
+  }
+
+  async function restoreItem({ known, ...item }: BackedUpItem & { known?: Known }, scratch: string) {
+    if (known?.hasFile) advance(sizeOf(item));
+    else await withRoom(sizeOf(item), () => addItem(item, scratch));
+    // A row that is younger than the backup's record of it was made again after damage.
+    const wasRebuilt = known && known.addedAt > item.record.addedAt;
+    if (wasRebuilt) await library.intake.giveBackDetails(item.record);
+    return known?.hasFile && !wasRebuilt ? 'alreadyHere' : 'added';
   }
 
   const isNewInstall = (await firstValueFrom(library.projects.all$)).length === 0;
@@ -121,14 +133,15 @@ export async function restoreBackup(
 
   await library.withScratch((scratch) =>
     inParallel(itemsOf(library, backup, work.signal), ITEMS_AT_ONCE, async (item) => {
-      if (item.isKnown) {
-        result.alreadyHere++;
-        result.shortfall.found(item.record.projectId);
-        advance(sizeOf(item));
-      } else {
-        await needRoom(ports.files, sizeOf(item));
-        await restoreItem(item, scratch);
+      try {
+        const outcome = await restoreItem(item, scratch);
+        result[outcome]++;
+      } catch (failure) {
+        if (failure instanceof UnreadableMediaError) return;
+        if (!(failure instanceof DiskFullError)) throw failure;
+        result.withoutRoom++;
       }
+      result.shortfall.found(item.record.projectId);
     }),
   );
   return result;

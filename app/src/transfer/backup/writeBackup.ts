@@ -8,7 +8,7 @@ import type { ByteSink } from '../../ports/bytes';
 import type { Ports } from '../../ports/Ports';
 import { fillSink } from '../fillSink';
 import { sha256Of } from '../sha256Of';
-import { CHECKSUMS_FOLDER, ITEMS_FOLDER, MANIFEST, type ItemRecord } from './format';
+import { CHECKSUMS_FOLDER, ITEMS_FOLDER, MANIFEST } from './format';
 import { manifestOf, planParts, type PlannedFile } from './planBackup';
 import { Shortfall } from './Shortfall';
 import type { Snapshot } from './takeSnapshot';
@@ -70,7 +70,7 @@ async function prepare(device: Device, path: string): Promise<Body | null> {
 async function* filesOf(
   device: Device,
   snapshot: Snapshot,
-  onItem: (record: ItemRecord, isWhole: boolean) => void,
+  shortfall: Shortfall,
 ): AsyncGenerator<TarFile, void> {
   const checksums: string[] = [];
   let partCount = 0;
@@ -105,7 +105,7 @@ async function* filesOf(
       sizes.set(name, found.size);
     }
     const isSaved = ({ name, sizeBytes }: PlannedFile) => !sizeBytes || sizes.get(name) === sizeBytes;
-    for (const { record, files } of part) onItem(record, files.every(isSaved));
+    for (const { record, files } of part) if (files.every(isSaved)) shortfall.found(record.projectId);
     yield* await endPart(
       `${ITEMS_FOLDER}${partName()}.json`,
       part.map(({ record }) => record),
@@ -113,27 +113,17 @@ async function* filesOf(
   }
 }
 
-export interface BackupResult {
-  /** A line for each project with items that are not whole in the backup. */
-  leftOut: string[];
-  /** Items were moved or deleted before their turn, so another backup may hold more. */
-  missedAny: boolean;
-}
-
-/** Streams a backup into the sink, which is removed if that fails. */
+/**
+ * Streams a backup into the sink, which is removed if that fails. Gives a line for each project
+ * with items that are not whole in it.
+ */
 export async function writeBackup(
   device: Device,
   { snapshot, sink, passphrase }: { snapshot: Snapshot; sink: ByteSink; passphrase: string | null },
   work: Work,
-): Promise<BackupResult> {
+): Promise<string[]> {
   const shortfall = new Shortfall(manifestOf(snapshot));
-  let unseen = snapshot.projects.reduce((sum, { itemCount }) => sum + itemCount, 0);
-  const tar = packTar(
-    filesOf(device, snapshot, ({ projectId }, isWhole) => {
-      unseen--;
-      if (isWhole) shortfall.found(projectId);
-    }),
-  );
+  const tar = packTar(filesOf(device, snapshot, shortfall));
   const blocks = inBlocks(passphrase === null ? tar : encryptAge(device.cryptography, tar, passphrase));
   let written = 0;
   await fillSink(sink, async (output) => {
@@ -143,5 +133,5 @@ export async function writeBackup(
       work.progress((written += block.length), snapshot.bytes);
     }
   });
-  return { leftOut: shortfall.lines, missedAny: unseen > 0 };
+  return shortfall.lines;
 }

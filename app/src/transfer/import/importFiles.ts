@@ -3,7 +3,7 @@ import type { Work } from '../../domain/work';
 import type { Intake } from '../../library/Library';
 import type { PickedFile } from '../../ports/Pickers';
 import { inParallel } from '../inParallel';
-import { needRoom } from '../needRoom';
+import { shareRoom } from '../room';
 import { createDeduplicator, type Holdings } from './createDeduplicator';
 import { examine, type Examined } from './examine';
 
@@ -27,9 +27,9 @@ interface Target extends Holdings {
 export async function importFiles(target: Target, picked: PickedFile[], work: Work): Promise<ImportResult> {
   const { ports, intake, projectId } = target;
   const unlessDuplicate = createDeduplicator(target, picked, work.signal);
+  const withRoom = shareRoom(ports.files);
 
   async function add(file: PickedFile, facts: Examined) {
-    await needRoom(ports.files, file.isCopied ? 0 : file.size);
     const staged = intake.stage({ projectId, origin: 'copy', ...facts });
     try {
       await file.bringTo(staged.filePath, work.signal);
@@ -51,7 +51,9 @@ export async function importFiles(target: Target, picked: PickedFile[], work: Wo
     try {
       const source = await file.open();
       const facts = await examine(file, source, ports.now()).finally(() => source.close());
-      const outcome = await unlessDuplicate(file, () => add(file, facts));
+      const outcome = await unlessDuplicate(file, () =>
+        withRoom(file.isCopied ? 0 : file.size, () => add(file, facts)),
+      );
       counts[outcome]++;
     } catch (failure) {
       work.signal.throwIfAborted();
