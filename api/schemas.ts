@@ -67,7 +67,6 @@ export const confirmationSchema = request({
     v.description("The App Store's signed transaction, or Google Play's purchase token"),
   ),
 });
-export type Confirmation = v.InferOutput<typeof confirmationSchema>;
 
 export const entitlementSchema = v.variant('plan', [
   v.object({ plan: v.literal('premium'), purchasedAt: timestamp }),

@@ -13,7 +13,8 @@ const mails = [];
 const mailbox = new SMTPServer({
   disabledCommands: ['AUTH', 'STARTTLS'],
   disableReverseLookup: true,
-  onRcptTo: ({ address }, _session, done) => done(address.startsWith('bounce') ? new Error('No room') : null),
+  onRcptTo: ({ address }, _session, done) =>
+    done(address.startsWith('bounce') ? new Error(`No room for ${address}`) : null),
   async onData(stream, { envelope }, done) {
     mails.push({ to: envelope.rcptTo[0].address, code: /code is (\d{6})/.exec(await text(stream))[1] });
     done();

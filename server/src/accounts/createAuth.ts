@@ -31,7 +31,8 @@ export const createAuth = (pool: pg.Pool, secret: string) =>
       // The table holds bare tokens, which are useless without the secret's signature.
       bearer({ requireSignature: true }),
       emailOTP({
-        storeOTP: 'hashed',
+        // A plain hash of six digits is undone in a moment.
+        storeOTP: 'encrypted',
         expiresIn: RESET_CODE_MINUTES * 60,
         // It would hide a failure to send, so `sendResetCode` mails the code itself.
         sendVerificationOTP: () => Promise.resolve(),

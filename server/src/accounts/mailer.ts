@@ -5,6 +5,12 @@ export type Mailer = (mail: { to: string; subject: string; text: string }) => Pr
 // The app gives up on a request after 20 s.
 const TIMEOUT_MS = 10_000;
 
+/** The failure is logged, and a mail server's reply often quotes the recipient. */
+function withoutAddress(failure: unknown): never {
+  const { code, command, responseCode } = failure as Record<string, unknown>;
+  throw new Error(`SMTP failed: ${JSON.stringify({ code, command, responseCode })}`);
+}
+
 export function createSmtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
     url,
@@ -12,5 +18,5 @@ export function createSmtpMailer(url: string, from: string): Mailer {
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
   });
-  return (mail) => transport.sendMail({ ...mail, from });
+  return (mail) => transport.sendMail({ ...mail, from }).catch(withoutAddress);
 }
