@@ -15,7 +15,6 @@ const shipsAsEsm = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  '@shopify',
   '@hookform',
   '@noble',
   '@scure',

@@ -7,6 +7,7 @@ import { AppPage } from './support/AppPage';
 import { backupItems } from './support/backupItems';
 import { fillBackupSheet, takeBackup } from './support/backups';
 import { corners, UPRIGHT } from './support/corners';
+import { expectAccessible } from './support/expectAccessible';
 import { testCard } from './support/feeds';
 import { importFiles, pickFiles } from './support/importFiles';
 import { takeShared } from './support/outbox';
@@ -86,6 +87,7 @@ test('an encrypted backup opens with the reference age and tar, and restores on 
   await fresh.field('Passphrase').fill('creme brulee');
   await fresh.press('Restore');
   await expect(fresh.text(/^Wrong passphrase/)).toBeVisible();
+  await expectAccessible(fresh.page, 'a wrong passphrase');
   await fresh.field('Passphrase').fill(passphrase);
   await fresh.press('Restore');
   await expect(fresh.text('Restored 2 items')).toBeVisible();

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { corners, UPRIGHT } from './support/corners';
 import { testCard } from './support/feeds';
-import { pickFiles } from './support/importFiles';
+import { importFiles } from './support/importFiles';
 import { takeExport, takeShared } from './support/outbox';
 import { readCsv, readPdf, readZip } from './support/readers';
 import { expect, test } from './support/test';
@@ -40,8 +40,7 @@ const cards = (count: number) =>
 async function openProject(app, name, files) {
   await app.createProject(name);
   await app.projectRow(name).click();
-  await pickFiles(app, ['More', 'Import'], files);
-  await app.text(`Imported ${files.length} items`).waitFor({ timeout: 120_000 });
+  await importFiles(app, files);
 }
 
 test('150 photos of all 8 orientations leave upright and in order, with their text intact', async ({

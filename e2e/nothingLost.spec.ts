@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { launchOnDisk } from './support/launchOnDisk';
 import { AppPage } from './support/AppPage';
+import { expectAccessible } from './support/expectAccessible';
 import { importFiles } from './support/importFiles';
 import { openCamera, readClip, startRecording } from './support/shooting';
 import { test as base, expect } from './support/test';
@@ -174,6 +175,7 @@ test('with the quota used up, saving fails with a message, and deleting makes ro
 test('a second tab waits for the first, and then has all that it saved', async ({ app, context }) => {
   const second = await newTab(context);
   await expect(second.text('Open in another tab')).toBeVisible();
+  await expectAccessible(second.page, 'a second tab');
   await app.page.bringToFront();
   // Collecting garbage all the while shows a file handle that is let go too early, as a save that never ends.
   await filesWorker(app).evaluate(() => setInterval(globalThis.gc, 1));

@@ -89,6 +89,20 @@ test('Viewer swipes, zooms, hides its controls, plays video and drags shut', asy
   await expect(app.tiles).toHaveCount(3);
 });
 
+test('neither Escape nor closing the tab loses a typed note without a question', async ({ app, page }) => {
+  await openProjectWith(app, 'Site', days(1));
+  await app.press(/^Photo, /, 'Details');
+  await app.field('Note').fill('Crack by the door');
+  await page.keyboard.down('Escape');
+  await expect(page.getByRole('dialog', { name: 'Discard changes?' })).toBeVisible();
+  await page.keyboard.up('Escape');
+  await app.press('Keep editing');
+
+  const [question] = await Promise.all([page.waitForEvent('dialog'), page.close({ runBeforeUnload: true })]);
+  await question.dismiss();
+  await expect(app.field('Note')).toHaveValue('Crack by the door');
+});
+
 test('the grid keeps its place, and jumps by scrubber or by month', async ({ app, page }) => {
   await openProjectWith(app, 'Garden', days(36, 25), { picture: async () => testCard(60, 80) });
   const oldest = app.control(/^Photo, Jan 1, 2024/);

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { enterPhase, launch, press, quit, type, withLibrary } from './support/launch';
 import { gone, originals } from './support/looking';
 import { addProject } from './support/seed';
+import { hold } from './support/slowing';
 
 test('a locked project needs a passphrase and authentication, and comes back locked on a new install', async () => {
   const { ports } = await launch({ seed: (app) => addProject(app, 'Private', { photos: 2, locked: true }) });
@@ -22,15 +23,12 @@ test('a locked project needs a passphrase and authentication, and comes back loc
   await press('Back up');
   await waitFor(() => expect(ports.deviceLock.prompts).toBe(1));
   await screen.findByLabelText('Passphrase');
-  let wakeDisk;
-  const disk = new Promise((resolve) => (wakeDisk = resolve));
-  const { open } = ports.files;
-  ports.files.open = (file) => disk.then(() => open(file));
+  const wakeDisk = hold(ports.files, 'open');
   await press('Back up');
   await screen.findByText('Backing up');
   expect(ports.deviceLock.shielded).toBe(false);
   await enterPhase(ports, 'background', 'active');
-  wakeDisk();
+  await wakeDisk();
   await screen.findByText('No newer items');
   const [refused, saved] = ports.pickers.saved;
   expect(fs.existsSync(refused.path)).toBe(false);

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { enterPhase, find, launch, press, type } from './support/launch';
 import { gone, originals, pictures, TILE } from './support/looking';
 import { addProject, addVideo } from './support/seed';
+import { hold } from './support/slowing';
 import { testPorts } from './support/testPorts';
 
 const ROW = 'Private, 2 items, Locked';
@@ -134,7 +135,7 @@ test('a share that goes on into another app counts as leaving', async () => {
   const send = jest
     .spyOn(ports.share, 'send')
     .mockImplementation(async () => ports.lifecycle.enter('background'));
-  for (const name of [ROW, TILE, 'Share']) await press(name);
+  await press(ROW, TILE, 'Share');
   await waitFor(() => expect(send).toHaveReturned());
   awayMs = 60_000;
   await enterPhase(ports, 'active');
@@ -148,16 +149,37 @@ test('the place, a typed note and an unsaved edit are there again after unlockin
     expectNothingShown();
     await press('Unlock');
   }
-  for (const name of [ROW, TILE, 'Previous', 'Details']) await press(name);
+  await press(ROW, TILE, 'Previous', 'Details');
   await type('Note', 'Secret note, half typed');
   await stepAway();
   await press('Save');
   await screen.findByText(/half typed/);
   await screen.findByText('1 of 2');
 
-  for (const name of ['Edit', 'Arrow', 'Add']) await press(name);
+  await press('Edit', 'Arrow', 'Add');
   await stepAway();
   await screen.findByLabelText('The photo, with 1 mark');
+});
+
+test.each([
+  ['a note', () => press(TILE, 'Details').then(() => type('Note', 'Half typed'))],
+  ['an edit', () => press(TILE, 'Edit', 'Arrow', 'Add')],
+  [
+    "a note on Camera's last shot",
+    () =>
+      press('Open camera', 'Take photo', 'Last capture', 'Details').then(() => type('Note', 'Half typed')),
+  ],
+])('after a relock, a cancelled prompt asks before it loses %s', async (_, change) => {
+  const { ports, lock } = await launchLocked('passed');
+  await press(ROW);
+  await find('Select');
+  await change();
+  await enterPhase(ports, 'background', 'active');
+  lock.answer = 'cancelled';
+  await press('Unlock', 'Keep editing');
+  expectNothingShown();
+  await press('Back', 'Discard');
+  await find(/^Private, \d items/);
 });
 
 test('with authentication cancelled, nothing about it can be changed or found', async () => {
@@ -202,7 +224,7 @@ test("Compare's picker loads nothing of it", async () => {
   });
   ports.deviceLock.answer = 'cancelled';
   const loaded = jest.spyOn(ports.files, 'url');
-  for (const name of ['Open, 1 item', TILE, 'Compare', 'Project', 'Private']) await press(name);
+  await press('Open, 1 item', TILE, 'Compare', 'Project', 'Private');
   await find(ROW);
   expect(ports.deviceLock.prompts).toBe(1);
   for (const { id } of seeded.items) expect(loaded.mock.calls.join()).not.toContain(id);
@@ -223,16 +245,13 @@ test('a link from another app opens none of its screens', async () => {
 
 test('it is not left open while it is being deleted', async () => {
   const { ports, lock } = await launchLocked('passed');
-  const { remove } = ports.files;
-  let resume;
-  const slowDisk = new Promise((resolve) => (resume = resolve));
-  ports.files.remove = (path) => slowDisk.then(() => remove(path));
-  for (const name of ['Options for Private', 'Delete project', 'Delete']) await press(name);
+  const resume = hold(ports.files, 'remove');
+  await press('Options for Private', 'Delete project', 'Delete');
   await screen.findByText('Deleting Private');
 
   lock.answer = 'cancelled';
   await press(/^Private, /);
-  resume();
+  await resume();
   await screen.findByText('No projects yet');
   expect(lock.prompts).toBe(2);
 });

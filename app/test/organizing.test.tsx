@@ -2,11 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { filesUnder } from './standIns/nodeFiles';
 import { find, launch, press, type } from './support/launch';
 import { gone, names, originals, pictures, TILE } from './support/looking';
-import { addProject } from './support/seed';
+import { addProject, on } from './support/seed';
 import { testPorts } from './support/testPorts';
 
 const ROW = /, \d+ items?/;
-const on = (...day) => ({ capturedAt: new Date(...day).toISOString() });
 
 test('Create first project', async () => {
   await launch();
@@ -115,62 +114,6 @@ test('months are selected in one tap, and a long project loads only what is near
   ]);
 });
 
-test('Viewer goes on to the next item after a delete, and closes after the last', async () => {
-  await launch({ seed: (app) => addProject(app, 'Site', { photos: [on(2025, 0, 5), on(2025, 1, 6)] }) });
-  await press('Site, 2 items');
-  await press(/^Photo, Feb 6/);
-  await screen.findByText('1 of 2');
-  for (const shown of ['Feb 6, 2025', 'Jan 5, 2025']) {
-    await screen.findByText(shown);
-    await press('Delete');
-    await screen.findByText('Delete this photo?');
-    await press('Delete');
-  }
-  await screen.findByText('No photos yet');
-});
-
-test('amounts are entered in a row, even when a corrected date refiles one', async () => {
-  await launch({
-    seed: (app) => addProject(app, 'Receipts', { photos: [on(2025, 3, 1), on(2025, 3, 2), on(2025, 3, 3)] }),
-  });
-  await press('Receipts, 3 items');
-  await press(/^Photo, Apr 3/);
-  await press('Details');
-  await type('Amount', '1,234');
-  await press('Save');
-  await screen.findByText(/could mark thousands or decimals/);
-  await type('Date', 'March 30');
-  for (const [shown, amount] of [
-    ['Apr 3, 2025', '$1,234.56'],
-    ['Apr 2, 2025', '12,50'],
-    ['Apr 1, 2025', '-2.5'],
-  ]) {
-    await screen.findByText(shown);
-    await type('Amount', amount);
-    await press('Save');
-  }
-  await find('Details');
-  await press('Close');
-  await screen.findByText('$10.00');
-  expect(names(TILE)).toEqual([
-    expect.stringMatching(/Apr 2.*\$12\.50/),
-    expect.stringMatching(/Apr 1.*-\$2\.50/),
-    expect.stringMatching(/Mar 30.*\$1,234\.56/),
-  ]);
-});
-
-test('a typed note is not lost without a question', async () => {
-  await launch({ seed: (app) => addProject(app, 'Site', { photos: 1 }) });
-  await press('Site, 1 item');
-  await press(TILE);
-  await press('Details');
-  await type('Note', 'Crack by the door');
-  await press('Close');
-  await press('Keep editing');
-  await press('Save');
-  await screen.findByText('Crack by the door');
-});
-
 test('an archived project leaves the list and the picker, but is searched and counted', async () => {
   await launch({
     async seed(app) {
@@ -216,6 +159,7 @@ test('"Check library" says what it found, and offers to delete what cannot be op
   await screen.findByText(/1 thumbnail/);
   await press('OK');
   await screen.findByText('Delete files that cannot be opened?');
+  await type('Type DELETE to confirm', 'delete');
   await press('Delete');
   await waitFor(() => expect(filesUnder(ports.root)).toEqual(sound));
 });

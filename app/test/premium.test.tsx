@@ -83,10 +83,16 @@ test('Offline premium', async () => {
   await act(async () => ports.network.setOnline(false));
   await returnOnDay(29);
   await launch({ ports });
-  expect(ad()).toBeNull();
   await press('Settings');
   await screen.findByText('Premium');
   expect(ports.purchaseApi.entitlement).not.toHaveBeenCalled();
+
+  // Offline there is no ad for anyone, so this is a network that does not reach our server.
+  ports.purchaseApi.down = true;
+  for (let report = 0; report < 3; report++) await act(async () => ports.network.setOnline(true));
+  await press('Back');
+  expect(ad()).toBeNull();
+  await waitFor(() => expect(ports.purchaseApi.entitlement).toHaveBeenCalledTimes(1));
 });
 
 test('Lapsed premium', async () => {

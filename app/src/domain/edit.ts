@@ -76,9 +76,9 @@ export function frameOf(original: Size, { turns, crop }: Pick<Edit, 'turns' | 'c
   };
 }
 
-export function shiftMark(mark: Mark, by: Point): Mark {
+export function shiftMark(mark: Mark, by: Point, tipOnly: boolean): Mark {
   const shift = ({ x, y }: Point) => ({ x: clamp(x + by.x, 0, 1), y: clamp(y + by.y, 0, 1) });
   return mark.kind === 'text'
     ? { ...mark, at: shift(mark.at) }
-    : { ...mark, from: shift(mark.from), to: shift(mark.to) };
+    : { ...mark, from: tipOnly ? mark.from : shift(mark.from), to: shift(mark.to) };
 }

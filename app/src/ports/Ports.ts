@@ -6,6 +6,7 @@ import type { Images } from './Images';
 import type { Keys } from './Keys';
 import type { Lifecycle } from './Lifecycle';
 import type { Pickers } from './Pickers';
+import type { Picture } from './Picture';
 import type { ServicePorts } from './ServicePorts';
 import type { Share } from './Share';
 import type { Sql } from './Sql';
@@ -22,10 +23,13 @@ export interface DevicePorts {
   sql: Sql;
   files: Files;
   images: Images;
+  Picture: Picture;
   camera: Camera;
   deviceLock: DeviceLock;
   lifecycle: Lifecycle;
   keys?: Keys;
+  /** Where the system can ask. Returns a function that stops it. */
+  askBeforeClosing?: () => () => void;
   share: Share;
   pickers: Pickers;
   cryptography: Cryptography;

@@ -5,7 +5,7 @@ import { countOf, formatMegabytes } from '../domain/wording';
 import type { Work } from '../domain/work';
 import type { Content } from '../formats/content';
 import type { ByteSink } from '../ports/bytes';
-import type { BackupResult, RestoreResult } from '../transfer/backup';
+import type { RestoreResult } from '../transfer/backup';
 import type { Core } from './createStores';
 import type { ProjectsStore } from './ProjectsStore';
 
@@ -36,7 +36,8 @@ export class BackupStore {
 
   /** Asks for the place and for authentication. True once the backup is under way. Never rejects. */
   async start(passphrase: string | null): Promise<boolean> {
-    const { library, locks, notices, ports, projects } = this.app;
+    const { jobs, library, locks, notices, ports, projects } = this.app;
+    if (jobs.askToWait()) return false;
     const [extension, mimeType] =
       passphrase === null ? ['tar', 'application/x-tar'] : ['tar.age', 'application/octet-stream'];
     const name = `Photo Organizer ${timeName(ports.now().toISOString())}.${extension}`;
@@ -56,8 +57,8 @@ export class BackupStore {
       );
       if (snapshot) {
         const order = { snapshot, sink, passphrase };
-        void this.run('Backing up', BACKUP_FAILED, async (work) =>
-          this.backedUp(snapshot.takenAt, await writeBackup(ports, order, work)),
+        void this.run('Backing up', BACKUP_FAILED, (work) =>
+          this.follow(writeBackup(ports, order, work), snapshot.takenAt),
         );
         return true;
       }
@@ -73,9 +74,13 @@ export class BackupStore {
     this.app.notices.watch(this.restorePicked(), RESTORE_FAILED);
   }
 
-  private backedUp(lastBackupAt: string, { leftOut, missedAny }: BackupResult) {
-    const { dialogs, notices, settings } = this.app;
-    if (!missedAny) settings.change({ lastBackupAt });
+  private async follow(writing: Promise<string[]>, lastBackupAt: string) {
+    const { dialogs, library, notices, settings } = this.app;
+    let changes = 0;
+    const watching = library.items.changed$.subscribe(() => changes++);
+    const leftOut = await writing.finally(() => watching.unsubscribe());
+    // Otherwise another backup may hold more.
+    if (leftOut.length === 0 || changes === 0) settings.change({ lastBackupAt });
     if (leftOut.length === 0) {
       notices.info('Backup saved');
     } else {
@@ -144,10 +149,13 @@ export class BackupStore {
     }).finally(() => this.set({ prompt: null }));
   }
 
-  private restored({ added, alreadyHere, withoutEdit, shortfall: { lines } }: RestoreResult) {
+  private restored({ added, alreadyHere, withoutEdit, withoutRoom, shortfall: { lines } }: RestoreResult) {
     const skipped = alreadyHere > 0 ? `; skipped ${alreadyHere.toLocaleString()} already here` : '';
     const summary = `Restored ${countOf(added, 'item')}${skipped}`;
     const problems = [
+      ...(withoutRoom > 0
+        ? [`${countOf(withoutRoom, 'item')} did not fit. Free some space and restore again.`]
+        : []),
       ...(withoutEdit > 0 ? [`${countOf(withoutEdit, 'photo')} came back as shot, without the edits.`] : []),
       ...(lines.length > 0 ? ['These are damaged or missing in the backup:', ...lines] : []),
     ];

@@ -17,7 +17,7 @@ import { NOTHING_LEFT, readOutgoing, totalBytes, type ExportJob } from '../trans
 import { exportName } from '../transfer/export/exportName';
 import { writeExport } from '../transfer/export/writeExport';
 import { fillSink } from '../transfer/fillSink';
-import { leavesRoom } from '../transfer/needRoom';
+import { leavesRoom } from '../transfer/room';
 import type { Core } from './createStores';
 import { Outbox } from './Outbox';
 import type { ProjectsStore } from './ProjectsStore';

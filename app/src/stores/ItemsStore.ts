@@ -57,13 +57,13 @@ export class ItemsStore {
     await jobs.run('Cropping', async ({ signal, progress }) => {
       const save = library.items.editor(selection.projectId);
       let cropped = 0;
-      for await (const batch of library.items.read(selection)) {
-        for (const photo of batch.filter(({ kind }) => kind === 'photo')) {
-          if (signal.aborted) return;
-          const edit = photo.edited?.edit ?? NO_EDIT;
-          await this.saveEdit(photo, { ...edit, crop: squareCrop(edit.crop, photo) }, save);
-          progress(++cropped, selection.ids.length);
-        }
+      // Each is read at its turn, since the user may edit or delete the later ones meanwhile.
+      for await (const [photo] of library.items.read(selection, 1)) {
+        if (signal.aborted) return;
+        if (photo?.kind !== 'photo') continue;
+        const edit = photo.edited?.edit ?? NO_EDIT;
+        await this.saveEdit(photo, { ...edit, crop: squareCrop(edit.crop, photo) }, save);
+        progress(++cropped, selection.ids.length);
       }
       notices.info(
         cropped > 0 ? `Cropped ${countOf(cropped, 'photo')} square` : 'Only photos can be cropped.',

@@ -16,6 +16,18 @@ export class Jobs {
 
   constructor(private notices: Notices) {}
 
+  /** For what would spoil a running job, or be spoilt by one. True if there is one, and the user was told. */
+  askToWait(): boolean {
+    const [job] = this.running;
+    if (job) this.notices.error(`Wait for “${job.title}” to finish, or cancel it.`);
+    return job !== undefined;
+  }
+
+  /** Returns a function that cancels them all, since no screen would show how they end. */
+  start(): () => void {
+    return () => this.running.forEach((job) => job.cancel());
+  }
+
   /** Never rejects: after a failure, which it shows, or a cancellation, it gives undefined. */
   async run<T>(title: string, task: (work: Work) => Promise<T>, fallback?: string): Promise<T | undefined> {
     const control = new AbortController();

@@ -1,10 +1,7 @@
 import { action, makeAutoObservable, reaction, runInAction } from 'mobx';
-import type { Library } from '../library/Library';
 import type { AppPhase } from '../ports/Lifecycle';
-import type { Ports } from '../ports/Ports';
-import type { Dialogs } from './Dialogs';
+import type { Core } from './createStores';
 import { mirror } from './mirror';
-import type { Notices } from './Notices';
 
 /** A picker or share sheet left open for longer than this counts as leaving the app. */
 const SYSTEM_UI_GRACE_MS = 5 * 60_000;
@@ -13,7 +10,6 @@ const RETURN_GRACE_MS = 2000;
 
 /** Decides when locked projects open and close. The library is what enforces it. */
 export class LockStore {
-  private phase: AppPhase = 'active';
   private absence: { since: number; excusedMs: number } | null = null;
   private leftWhileOpen = false;
   private systemUiCount = 0;
@@ -24,7 +20,7 @@ export class LockStore {
   private openIds;
   private projects;
 
-  constructor(private app: { ports: Ports; library: Library; notices: Notices; dialogs: Dialogs }) {
+  constructor(private app: Omit<Core, 'settings' | 'locks'>) {
     this.openIds = mirror(app.library.locks.open$);
     this.projects = mirror(app.library.projects.all$);
     makeAutoObservable<this, 'app'>(this, { app: false });
@@ -32,8 +28,11 @@ export class LockStore {
 
   /** Returns a function that stops it. */
   start(): () => void {
-    const { ports, notices } = this.app;
-    const stopListening = ports.lifecycle.onChange((phase) => this.enter(phase));
+    const { ports, notices, presence } = this.app;
+    const stopListening = reaction(
+      () => presence.phase,
+      (phase) => this.enter(phase),
+    );
     const stopShielding = reaction(
       // Android draws nothing in the background, so its last frame needs the shield until the app is back.
       () => this.anyOpen || this.leftWhileOpen,
@@ -54,7 +53,7 @@ export class LockStore {
   }
 
   get covered(): boolean {
-    return this.anyOpen && (this.phase !== 'active' || this.systemUiShown);
+    return this.anyOpen && (this.app.presence.phase !== 'active' || this.systemUiShown);
   }
 
   /** Locked, and not opened by authentication. */
@@ -131,7 +130,6 @@ export class LockStore {
   }
 
   private enter(phase: AppPhase) {
-    this.phase = phase;
     this.leftWhileOpen = phase !== 'active' && (this.leftWhileOpen || this.anyOpen);
     if (phase !== 'background') this.endAbsence();
     else if (this.systemUiShown || this.prompt) this.excuseAbsence(SYSTEM_UI_GRACE_MS);

@@ -43,6 +43,15 @@ test('keys reshape a free crop by pushing it against an edge', () => {
   expect(drawingOf(markup)).toMatchObject({ width: 360, height: 300 });
 });
 
+test('keys turn an arrow by moving only its tip', () => {
+  const markup = new MarkupStore(photo());
+  markup.chooseTool('arrow');
+  markup.addShape('arrow');
+  const [{ from, to }] = markup.edit.marks;
+  markup.nudge({ x: 0, y: 1 }, true);
+  expect(markup.edit.marks).toMatchObject([{ from, to: { x: to.x, y: expect.closeTo(to.y + 0.02, 4) } }]);
+});
+
 test('a label that is cropped away is not drawn', () => {
   const markup = new MarkupStore(photo());
   markup.addText('Gate code 4821');

@@ -112,14 +112,14 @@ export class MarkupStore {
     this.apply(this.withMark({ kind: 'text', at, text, color: this.color }));
   }
 
-  /** Moves the crop, or the newest mark, a small step on screen. */
-  nudge(direction: Point) {
+  /** Moves the crop, or the newest mark or just its tip, a small step on screen. */
+  nudge(direction: Point, tipOnly = false) {
     const { width, height, toFraction } = this.frame;
     const step = { x: direction.x * width * NUDGE, y: direction.y * height * NUDGE };
     const by = difference(toFraction({ x: 0, y: 0 }), toFraction(step));
     const newest = this.edit.marks.at(-1);
     if (this.tool === 'crop') this.apply({ crop: (this.square ? shiftCrop : pushCrop)(this.edit.crop, by) });
-    else if (newest) this.apply(this.withShifted(newest, by));
+    else if (newest) this.apply(this.withShifted(newest, by, tipOnly));
   }
 
   /** `finger` is a fingertip's size in pixels: how near counts as touching. */
@@ -168,8 +168,8 @@ export class MarkupStore {
     return { marks: [...this.edit.marks, mark] };
   }
 
-  private withShifted(moved: Mark, by: Point) {
-    return { marks: this.edit.marks.map((mark) => (mark === moved ? shiftMark(mark, by) : mark)) };
+  private withShifted(moved: Mark, by: Point, tipOnly = false) {
+    return { marks: this.edit.marks.map((mark) => (mark === moved ? shiftMark(mark, by, tipOnly) : mark)) };
   }
 
   private apply(changes: Partial<Edit>) {

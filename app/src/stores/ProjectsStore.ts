@@ -78,6 +78,7 @@ export class ProjectsStore {
 
   async remove({ id, name, itemCount }: ProjectSummary) {
     const { dialogs, jobs, library, locks } = this.app;
+    if (jobs.askToWait()) return;
     const confirmed = await dialogs.confirm({
       title: `Delete ${name}?`,
       message: `This deletes the project and its ${countOf(itemCount, 'item')}. It cannot be undone.`,

@@ -19,6 +19,7 @@ export class StorageStore {
 
   async check() {
     const { dialogs, jobs, library } = this.app;
+    if (jobs.askToWait()) return;
     const findings = await jobs.run('Checking library', (work) => library.check(work));
     if (!findings) return;
     dialogs.report('Library checked', findings.length > 0 ? findings : [ALL_WELL]);
@@ -27,6 +28,7 @@ export class StorageStore {
 
   async deleteAll() {
     const { dialogs, jobs, library, locks, notices, projects } = this.app;
+    if (jobs.askToWait()) return;
     const confirmed = await dialogs.confirm({
       title: 'Delete all data?',
       message: `This deletes ${countOf(projects.count, 'project')}, ${countOf(projects.itemCount, 'item')} and your settings from this device. It cannot be undone. Your account and purchase stay.`,
@@ -56,6 +58,8 @@ export class StorageStore {
       confirmLabel: 'Delete',
       cancelLabel: 'Keep',
       danger: true,
+      // It opens where the report's OK was, so a double tap would answer it.
+      typed: 'DELETE',
     });
     const ids = [...bytesByProject.keys()];
     if (confirmed) await locks.authorised(ids, 'Delete damaged files', () => library.removeUnreadable(ids));

@@ -10,6 +10,7 @@ import { ItemsStore } from './ItemsStore';
 import { Jobs } from './Jobs';
 import { LockStore } from './LockStore';
 import { Notices } from './Notices';
+import { Presence } from './Presence';
 import { ProjectsStore } from './ProjectsStore';
 import { SettingsStore } from './SettingsStore';
 import { StorageStore } from './StorageStore';
@@ -21,13 +22,15 @@ export interface Core {
   notices: Notices;
   dialogs: Dialogs;
   jobs: Jobs;
+  presence: Presence;
   settings: SettingsStore;
   locks: LockStore;
 }
 
 export function createStores(ports: Ports, library: Library) {
   const notices = new Notices();
-  const base = { ports, library, notices, dialogs: new Dialogs(), jobs: new Jobs(notices) };
+  const presence = new Presence(ports.lifecycle);
+  const base = { ports, library, notices, dialogs: new Dialogs(), jobs: new Jobs(notices), presence };
   const core: Core = { ...base, settings: new SettingsStore(base), locks: new LockStore(base) };
   const accountStores = createAccountStores(core);
   const { plan } = accountStores;
@@ -47,7 +50,7 @@ export function createStores(ports: Ports, library: Library) {
     backups: new BackupStore({ ...core, projects }),
     /** Starts whatever listens to the device, and returns a function that stops it. */
     start() {
-      const stops = [core.locks, plan, capture, exports].map((store) => store.start());
+      const stops = [presence, core.locks, core.jobs, plan, capture, exports].map((store) => store.start());
       return () => stops.forEach((stop) => stop());
     },
   };

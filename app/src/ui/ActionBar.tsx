@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, type Action } from './ActionButton';
-import { measure } from './theme';
+import { measure, space } from './theme';
 
 export const ACTION_BAR_HEIGHT = 64;
 
@@ -22,6 +22,7 @@ const styles = StyleSheet.create({
     minHeight: ACTION_BAR_HEIGHT,
     alignSelf: 'center',
     flexDirection: 'row',
+    gap: space.sm,
   },
-  action: { flex: 1 },
+  action: { flex: 1, paddingHorizontal: 0 },
 });

@@ -27,7 +27,7 @@ export function Header({ title, subtitle, overPicture, badge, exit = 'Back', onE
     <View style={styles.header}>
       <IconButton label={exit} glyph={exit === 'Back' ? ChevronLeft : X} onPress={onExit} />
       <View style={styles.titles}>
-        <View style={styles.titleLine}>
+        <View style={styles.row}>
           {badge}
           <Text
             role="heading"
@@ -51,7 +51,7 @@ export function Header({ title, subtitle, overPicture, badge, exit = 'Back', onE
           </Text>
         )}
       </View>
-      {children}
+      <View style={styles.row}>{children}</View>
     </View>
   );
 }
@@ -59,6 +59,6 @@ export function Header({ title, subtitle, overPicture, badge, exit = 'Back', onE
 const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   titles: { flex: 1, paddingHorizontal: space.xs },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flexShrink: 1 },
 });

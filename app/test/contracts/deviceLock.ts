@@ -1,6 +1,6 @@
-import { describeOn, EVERYTHING, PHONES } from './subjects';
+import { describeOn, EVERYTHING, onPhone, PHONES } from './subjects';
 import { AppState } from 'react-native';
-import { nativeTurn, phone, returnToApp } from './doubles/phone';
+import { ANDROID, nativeTurn, phone, replaceWindow, returnToApp } from './doubles/phone';
 
 describeOn(EVERYTHING, 'DeviceLock', (device) => {
   test.each([
@@ -20,6 +20,15 @@ describeOn(EVERYTHING, 'DeviceLock', (device) => {
       await device.deviceLock.shieldScreen(on);
       expect(device.isShielded()).toBe(on);
     }
+  });
+});
+
+describeOn([onPhone(ANDROID)], 'DeviceLock', (device) => {
+  test('a window that replaced a shielded one can be shielded too', async () => {
+    await device.deviceLock.shieldScreen(true);
+    replaceWindow();
+    await device.deviceLock.shieldScreen(true);
+    expect(device.isShielded()).toBe(true);
   });
 });
 

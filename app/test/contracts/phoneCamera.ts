@@ -3,7 +3,15 @@ import { act } from '@testing-library/react-native';
 import ExifReader from 'exifreader';
 import { DiskFullError } from '../../src/domain/errors';
 import { THUMBNAIL_QUALITY } from '../../src/domain/media';
-import { ANDROID, BASIC_ANDROID, IPHONE, nativeTurn, phone, returnToApp } from './doubles/phone';
+import {
+  ANDROID,
+  BASIC_ANDROID,
+  IPHONE,
+  nativeTurn,
+  phone,
+  replaceWindow,
+  returnToApp,
+} from './doubles/phone';
 import { interruptCamera, resumeCamera, turnPhone } from './doubles/visionCamera';
 import { closeCamera, mountCamera, soon } from './mountCamera';
 import { corners, UPRIGHT } from './quarters';
@@ -253,5 +261,14 @@ describeCamera([onPhone(BASIC_ANDROID)], (device) => {
     const { session } = await mountCamera(device);
     const applied = await session.setExposure({ iso: null, shutterSec: null, evBias });
     expect([phone.lens.bias, applied.evBias]).toEqual([step, recorded]);
+  });
+});
+
+describeCamera([onPhone(ANDROID)], (device) => {
+  test('it opens again after its window was replaced', async () => {
+    await mountCamera(device);
+    await closeCamera(device);
+    replaceWindow();
+    expect((await (await mountCamera(device)).shoot()).width).toBe(60);
   });
 });

@@ -1,6 +1,7 @@
 import { bytesOf, describeOn, EVERYTHING, onPhone, PHONES, strayFiles, textOf } from './subjects';
 import { filesUnder } from '../standIns/nodeFiles';
-import { IPHONE, phone } from './doubles/phone';
+import { ANDROID, IPHONE, phone, returnToApp } from './doubles/phone';
+import { soon } from './mountCamera';
 
 async function staged({ files }, ...names) {
   const shared = names.map((name, index) => ({ path: `scratch/${index}`, name, mimeType: 'image/jpeg' }));
@@ -29,6 +30,16 @@ describeOn(PHONES, 'Share', (device) => {
     const files = [...(await staged(device, 'a.jpg')), { path: 'missing', name: 'b.jpg' }];
     await expect(device.share.send(files)).rejects.toThrow();
     expect(strayFiles()).toEqual([]);
+  });
+});
+
+describeOn([onPhone(ANDROID)], 'Share', (device) => {
+  test('a sheet that never answers ends when the user is back', async () => {
+    phone.receiverHasOwnResultCode = true;
+    const sending = device.share.send(await staged(device, 'a.jpg'));
+    await soon(() => expect(phone.sent).toHaveLength(1));
+    returnToApp();
+    await expect(sending).resolves.toBeUndefined();
   });
 });
 

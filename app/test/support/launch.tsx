@@ -28,7 +28,11 @@ export async function quit() {
   await waitFor(() => expect(openConnections).toBe(0));
 }
 
-afterEach(quit);
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+  return quit();
+});
 
 /** Opens an install's library while the app is not running, to fill it or to look into it. */
 export async function withLibrary(ports, visit) {
@@ -55,9 +59,10 @@ const CONTROLS = /^(button|radio|switch|checkbox|link)$/;
 
 export const find = (name) => screen.findByRole(CONTROLS, { name });
 
-/** Presses the enabled control with this name. Where a dialog repeats a name, the dialog's is last. */
-export async function press(name) {
-  await fireEvent.press((await screen.findAllByRole(CONTROLS, { name, disabled: false })).at(-1));
+/** Presses the enabled control with each name. Where a dialog repeats a name, the dialog's is last. */
+export async function press(...names) {
+  for (const name of names)
+    await fireEvent.press((await screen.findAllByRole(CONTROLS, { name, disabled: false })).at(-1));
 }
 
 export async function type(label, text) {
@@ -65,3 +70,6 @@ export async function type(label, text) {
 }
 
 export const enterPhase = (ports, ...phases) => act(() => ports.lifecycle.enter(...phases));
+
+/** Under fake timers. */
+export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));

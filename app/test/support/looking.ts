@@ -14,3 +14,5 @@ export const originals = ({ root }, projectId = '') =>
   filesUnder(path.join(root, 'media', projectId)).filter((file) => !file.endsWith('.json'));
 
 export const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+
+export const mediaFiles = ({ root }) => filesUnder(root).filter((file) => /\.(jpg|mp4)$/.test(file));

@@ -72,3 +72,6 @@ export async function addProject(app, name, { photos = 0, locked = false } = {})
   for (const photo of facts) items.push(await addPhoto(app, project.id, photo));
   return { ...project, items };
 }
+
+/** The facts of a photo that was shot at this local time. */
+export const on = (...time) => ({ capturedAt: new Date(...time).toISOString() });

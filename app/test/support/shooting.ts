@@ -48,3 +48,12 @@ export async function rowsOf(ports, project) {
     return Promise.all(ids.map((id) => library.items.get(id)));
   });
 }
+
+export const refuse = () => Promise.reject(new Error('Refused'));
+
+/** A `prepare` that changes how each of the camera's sessions behaves. */
+export const tampering =
+  (change) =>
+  ({ ports }) => {
+    ports.camera.tamper = (session) => ({ ...session, ...change(session, ports) });
+  };

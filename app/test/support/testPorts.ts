@@ -1,3 +1,4 @@
+import { PhonePicture } from '../../src/adapters/phone/images/PhonePicture';
 import { standInCamera } from '../standIns/camera';
 import { standInLifecycle } from '../standIns/lifecycle';
 import { nodeCryptography } from '../standIns/nodeCryptography';
@@ -15,6 +16,7 @@ export function testPorts(overrides = {}) {
     ...standInServices(),
     regionCurrency: () => 'USD',
     loadReportFont,
+    Picture: PhonePicture,
     lifecycle: standInLifecycle(),
     camera: standInCamera(storage),
     share: standInShare(storage),

@@ -9,6 +9,8 @@ function belongsElsewhere({ key, target }: KeyboardEvent): boolean {
   return target.matches(USES_EVERY_KEY) || (key === ' ' && target === tabbedTo && target.matches(USES_SPACE));
 }
 
+const swallow = (event: Event) => event.stopPropagation();
+
 // A button keeps the focus after a click, but only someone who tabbed to it means Space for it.
 let tabbedTo: EventTarget | null = null;
 
@@ -25,7 +27,9 @@ export const browserKeys: Keys = {
           return;
         event.preventDefault();
         event.stopPropagation();
-        if (!event.repeat || key.startsWith('Arrow')) listener();
+        // A modal closes when Escape comes up, and this press may open one.
+        if (key === 'Escape') window.addEventListener('keyup', swallow, { capture: true, once: true });
+        if (!event.repeat || key.startsWith('Arrow')) listener(event.shiftKey);
       },
       { signal, capture: true },
     );

@@ -1,5 +1,6 @@
 import type { DevicePorts } from '../../ports/Ports';
 import { commonPorts } from '../shared/commonPorts';
+import { askBeforeClosing } from './askBeforeClosing';
 import { browserKeys } from './browserKeys';
 import { createBrowserCamera } from './camera/createBrowserCamera';
 import { createBrowserDeviceLock } from './createBrowserDeviceLock';
@@ -8,6 +9,7 @@ import { createBrowserShare } from './createBrowserShare';
 import { createBrowserSql } from './createBrowserSql';
 import { createBrowserCryptography } from './cryptography/createBrowserCryptography';
 import { createBrowserFiles } from './files/createBrowserFiles';
+import { BrowserPicture } from './images/BrowserPicture';
 import { createBrowserImages } from './images/createBrowserImages';
 import { loadReportFont } from './loadReportFont';
 import { regionCurrency } from './regionCurrency';
@@ -21,9 +23,11 @@ export function createBrowserPorts(): DevicePorts {
     files,
     sql: createBrowserSql(files),
     images: createBrowserImages(),
+    Picture: BrowserPicture,
     camera: createBrowserCamera(navigator.mediaDevices, files),
     deviceLock: createBrowserDeviceLock(files),
     keys: browserKeys,
+    askBeforeClosing,
     share: createBrowserShare(files),
     pickers: createBrowserPickers(files),
     cryptography: createBrowserCryptography(),

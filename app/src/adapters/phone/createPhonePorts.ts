@@ -4,6 +4,7 @@ import { commonPorts } from '../shared/commonPorts';
 import { createPhoneCamera } from './camera/createPhoneCamera';
 import { phoneFiles } from './files/phoneFiles';
 import { phoneImages } from './images/phoneImages';
+import { PhonePicture } from './images/PhonePicture';
 import { loadReportFont } from './loadReportFont';
 import { phoneCryptography } from './phoneCryptography';
 import { phoneDeviceLock } from './phoneDeviceLock';
@@ -21,6 +22,7 @@ export function createPhonePorts(): DevicePorts {
     sql: { ...phoneSql, open: (onWaiting) => prepareSandbox().then(() => phoneSql.open(onWaiting)) },
     files: phoneFiles,
     images: phoneImages,
+    Picture: PhonePicture,
     camera: createPhoneCamera(),
     deviceLock: phoneDeviceLock,
     share: phoneShare,

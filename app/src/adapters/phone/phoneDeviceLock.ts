@@ -12,21 +12,18 @@ import {
   preventScreenCaptureAsync,
 } from 'expo-screen-capture';
 import { AppState, Platform } from 'react-native';
+import { firstValueFrom } from 'rxjs';
 import type { DeviceLock } from '../../ports/DeviceLock';
+import { returns$ } from './returns';
 
 const FULL_BLUR = 1;
 
 // Not `isEnrolledAsync`, which counts only faces and fingers. A passcode is enough.
 const isAvailable = async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
 
-const returnToApp = () =>
-  new Promise<void>((resolve) => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') return;
-      subscription.remove();
-      resolve();
-    });
-  });
+/** The library skips a shield that it thinks is up, even in a window that Android has since replaced. */
+const shieldWindow = (on: boolean) =>
+  Promise.all([allowScreenCaptureAsync(), on && preventScreenCaptureAsync()]);
 
 export const phoneDeviceLock: DeviceLock = {
   isAvailable,
@@ -34,7 +31,7 @@ export const phoneDeviceLock: DeviceLock = {
 
   async authenticate(reason) {
     // From the background, as when an export ends there, iOS refuses a prompt and Android never answers it.
-    if (AppState.currentState === 'background') await returnToApp();
+    if (AppState.currentState === 'background') await firstValueFrom(returns$);
     if (!(await isAvailable())) return 'unavailable';
     // iOS replaces an open prompt by itself. Android refuses the new one.
     if (Platform.OS === 'android') await cancelAuthenticate();
@@ -43,7 +40,7 @@ export const phoneDeviceLock: DeviceLock = {
   },
 
   async shieldScreen(on) {
-    if (Platform.OS === 'android') await (on ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+    if (Platform.OS === 'android') await shieldWindow(on);
     else await (on ? enableAppSwitcherProtectionAsync(FULL_BLUR) : disableAppSwitcherProtectionAsync());
     if (!on) await Image.clearMemoryCache();
   },

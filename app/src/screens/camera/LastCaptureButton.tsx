@@ -26,7 +26,7 @@ export const LastCaptureButton = observer(function LastCaptureButton({ style }: 
       />
       {thumbnail && (
         <View style={[styles.square, styles.thumbnail]}>
-          <MediaImage item={thumbnail} style={StyleSheet.absoluteFill} />
+          <MediaImage item={thumbnail} />
         </View>
       )}
       <SaveAnnouncement />

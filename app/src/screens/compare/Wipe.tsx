@@ -22,10 +22,10 @@ export function Wipe({ before, after }: Pair) {
     <>
       <View style={styles.stage} onLayout={onLayout}>
         <DragArea style={size} onDrag={(_, to) => setPercent(clamp((to.x / size.width) * 100, 0, 100))}>
-          <MediaImage item={after} file="shown" style={StyleSheet.absoluteFill} />
+          <MediaImage item={after} file="shown" />
           <View style={[styles.before, { width: `${percent}%`, backgroundColor: colors.page }]}>
             <View style={size}>
-              <MediaImage item={before} file="shown" contentFit="contain" style={StyleSheet.absoluteFill} />
+              <MediaImage item={before} file="shown" contentFit="contain" />
             </View>
           </View>
         </DragArea>

@@ -25,10 +25,10 @@ export const Canvas = observer(function Canvas({ markup }: { markup: MarkupStore
   const toFrame = ({ x, y }: Point) => ({ x: (x - left) / scale, y: (y - top) / scale });
   const toStage = ({ x, y }: Point) => ({ x: x * scale + left, y: y * scale + top });
 
-  useKey('ArrowLeft', () => markup.nudge({ x: -1, y: 0 }));
-  useKey('ArrowRight', () => markup.nudge({ x: 1, y: 0 }));
-  useKey('ArrowUp', () => markup.nudge({ x: 0, y: -1 }));
-  useKey('ArrowDown', () => markup.nudge({ x: 0, y: 1 }));
+  useKey('ArrowLeft', (shifted) => markup.nudge({ x: -1, y: 0 }, shifted));
+  useKey('ArrowRight', (shifted) => markup.nudge({ x: 1, y: 0 }, shifted));
+  useKey('ArrowUp', (shifted) => markup.nudge({ x: 0, y: -1 }, shifted));
+  useKey('ArrowDown', (shifted) => markup.nudge({ x: 0, y: 1 }, shifted));
 
   return (
     <DragArea

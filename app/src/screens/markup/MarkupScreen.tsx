@@ -20,15 +20,17 @@ import { useNavigator } from '../shared/useNavigator';
 import { Canvas } from './Canvas';
 import { Tools } from './Tools';
 
-export function MarkupScreen({ route }: ScreenProps<'Markup'>) {
+export const MarkupScreen = observer(function MarkupScreen({ route }: ScreenProps<'Markup'>) {
+  const { locks } = useStores();
   // Above the gate, so that an edit in the making outlasts a relock.
   const markup = useRef<MarkupStore>(null);
+  useUnsavedScreen(locks.isClosed(route.params.projectId) && Boolean(markup.current?.changed));
   return (
     <PhotoGate {...route.params}>
       {(photo) => <Editor markup={(markup.current ??= new MarkupStore(photo))} />}
     </PhotoGate>
   );
-}
+});
 
 const Editor = observer(function Editor({ markup }: { markup: MarkupStore }) {
   const { items, notices } = useStores();

@@ -4,17 +4,18 @@ import * as v from 'valibot';
 import { markTextSchema } from '../../domain/edit';
 import { FormField } from '../../ui/FormField';
 import { FormSheet } from '../shared/FormSheet';
+import { useSubmit } from '../shared/useSubmit';
 
 export function TextSheet({ onAdd, onClose }: { onAdd: (text: string) => void; onClose: () => void }) {
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     defaultValues: { text: '' },
     resolver: valibotResolver(v.object({ text: markTextSchema })),
   });
-  const submit = handleSubmit(({ text }) => {
+  const { control, formState } = form;
+  const add = useSubmit(form, ({ text }) => {
     onAdd(text);
     onClose();
   });
-  const add = () => void submit();
   return (
     <FormSheet title="Add text" submitLabel="Add" state={formState} onSubmit={add} onClose={onClose}>
       <FormField

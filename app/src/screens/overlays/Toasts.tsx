@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -16,10 +16,9 @@ const BELOW_HEADER = 64;
 const readingTime = ({ message }: Notice) => 2500 + message.length * 50;
 
 export const Toasts = observer(function Toasts() {
-  const { notices, ports } = useStores();
+  const { notices, presence } = useStores();
   // A notice about a clip that the background cut off has to be there when the user returns.
-  const [inFront, setInFront] = useState(true);
-  useEffect(() => ports.lifecycle.onChange((phase) => setInFront(phase === 'active')), [ports]);
+  const inFront = presence.phase === 'active';
   const { top } = useSafeAreaInsets();
   const notice = notices.current;
 

@@ -6,6 +6,7 @@ import { useStores } from '../../stores/useStores';
 import { Icon } from '../../ui/Icon';
 import { useColors } from '../../ui/theme';
 import { TopLayer } from '../../ui/TopLayer';
+import { useClosingGuard } from '../shared/useClosingGuard';
 import { DialogView } from './DialogView';
 import { JobCards } from './JobCards';
 import { Toasts } from './Toasts';
@@ -14,8 +15,15 @@ export const WithOverlays = observer(function WithOverlays({ children }: { child
   return (
     <TopLayer content={<Overlays />} systemUiShown={useStores().locks.systemUiShown}>
       {children}
+      <WorkGuard />
     </TopLayer>
   );
+});
+
+const WorkGuard = observer(function WorkGuard() {
+  const { capture, jobs } = useStores();
+  useClosingGuard(capture.hasUnsaved || jobs.running.length > 0);
+  return null;
 });
 
 /** What lies above every screen and sheet. */

@@ -21,11 +21,7 @@ export function CoverRow({ cover, glyph, badge, title, facts, ...props }: Props)
   return (
     <Tappable label={[title, ...facts].join(', ')} style={styles.row} {...props}>
       <View style={[styles.cover, { backgroundColor: colors.card }]}>
-        {cover ? (
-          <MediaImage item={cover} style={StyleSheet.absoluteFill} />
-        ) : (
-          glyph && <Icon glyph={glyph} tone="secondary" />
-        )}
+        {cover ? <MediaImage item={cover} /> : glyph && <Icon glyph={glyph} tone="secondary" />}
       </View>
       <View style={styles.words}>
         <View style={styles.titleLine}>

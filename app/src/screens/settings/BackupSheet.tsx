@@ -10,24 +10,23 @@ import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { FormSheet } from '../shared/FormSheet';
+import { useSubmit } from '../shared/useSubmit';
 
 const REQUIRED = 'You have a locked project, so the backup needs a passphrase.';
 const OPTIONAL = 'Without one, anyone who has the file can see your photos.';
 
 export const BackupSheet = observer(function BackupSheet({ onClose }: { onClose: () => void }) {
   const { backups, projects } = useStores();
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     defaultValues: { protect: backups.needsPassphrase, passphrase: '', repeated: '' },
     resolver: valibotResolver(backupFormSchema),
   });
+  const { control, formState, setFocus } = form;
   const { field: protect } = useController({ control, name: 'protect' });
 
-  const submit = handleSubmit(async ({ passphrase }) => {
+  const start = useSubmit(form, async ({ passphrase }) => {
     if (await backups.start(passphrase)) onClose();
   });
-  const start = () => {
-    if (!formState.isSubmitting) void submit();
-  };
 
   const secret = {
     control,

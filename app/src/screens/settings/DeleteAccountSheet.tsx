@@ -8,20 +8,18 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { FormField } from '../../ui/FormField';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { useSubmit } from '../shared/useSubmit';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { account } = useStores();
   const form = useForm({ defaultValues: { password: '' }, resolver: valibotResolver(deleteAccountSchema) });
   const { isSubmitting } = form.formState;
 
-  const send = form.handleSubmit(({ password }) =>
+  const remove = useSubmit(form, ({ password }) =>
     account
       .remove(password)
       .then(onClose, (failure: unknown) => form.setError('password', { message: messageOf(failure) })),
   );
-  const remove = () => {
-    if (!isSubmitting) void send();
-  };
 
   return (
     <Sheet

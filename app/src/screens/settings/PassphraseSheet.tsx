@@ -2,22 +2,19 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import type { PassphrasePrompt } from '../../stores/BackupStore';
-import { useStores } from '../../stores/useStores';
 import { FormField } from '../../ui/FormField';
 import { Text } from '../../ui/Text';
 import { FormSheet } from '../shared/FormSheet';
+import { useSubmit } from '../shared/useSubmit';
 
 const schema = v.object({ passphrase: v.pipe(v.string(), v.regex(/\S/, 'Enter the passphrase.')) });
 
 /** Asks for the passphrase of the backup that is about to be restored. */
 export function PassphraseSheet({ prompt }: { prompt: PassphrasePrompt }) {
-  const { notices } = useStores();
-  const { control, formState, handleSubmit, setError } = useForm({
-    defaultValues: { passphrase: '' },
-    resolver: valibotResolver(schema),
-  });
+  const form = useForm({ defaultValues: { passphrase: '' }, resolver: valibotResolver(schema) });
+  const { control, formState, setError } = form;
 
-  const submit = handleSubmit(async ({ passphrase }) => {
+  const restore = useSubmit(form, async ({ passphrase }) => {
     if (await prompt.submit(passphrase)) return;
     setError(
       'passphrase',
@@ -25,9 +22,6 @@ export function PassphraseSheet({ prompt }: { prompt: PassphrasePrompt }) {
       { shouldFocus: true },
     );
   });
-  const restore = () => {
-    if (!formState.isSubmitting) notices.watch(submit());
-  };
 
   return (
     <FormSheet

@@ -46,7 +46,6 @@ export function DrawingView({ drawing: { width, height, layers }, scale, items, 
                 item={item}
                 file={item.filePath === layer.path ? 'original' : 'shown'}
                 contentFit="fill"
-                style={StyleSheet.absoluteFill}
               />
             )}
           </View>

@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import * as v from 'valibot';
-import { leastUsedColor, type Project } from '../../domain/project';
+import { leastUsedColor, type Project, type ProjectDraft } from '../../domain/project';
 import { projectNameSchema } from '../../domain/projectName';
 import { SAVE_FAILED } from '../../stores/messageOf';
 import { useStores } from '../../stores/useStores';
@@ -13,6 +13,7 @@ import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { ColorPicker } from './ColorPicker';
 import { FormSheet } from './FormSheet';
+import { useSubmit } from './useSubmit';
 
 const LOCK_EXPLAINED = "Opening it will ask for this device's face, fingerprint or passcode.";
 const LOCK_UNAVAILABLE = 'To lock a project, first set up a screen lock on this device.';
@@ -31,14 +32,15 @@ export const ProjectEditor = observer(function ProjectEditor({ project, onCreate
 
   const takenNames = projects.all.filter(({ id }) => id !== project?.id).map(({ name }) => name);
   const { name = '', color = leastUsedColor(projects.all), locked = false } = project ?? {};
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     defaultValues: { name, color, locked },
     resolver: valibotResolver(
       v.object({ name: projectNameSchema(takenNames), color: v.string(), locked: v.boolean() }),
     ),
   });
+  const { control, formState } = form;
 
-  const submit = handleSubmit(async (draft) => {
+  async function store(draft: ProjectDraft) {
     if (project) {
       if (await projects.update(project, draft)) onClose();
       return;
@@ -46,10 +48,8 @@ export const ProjectEditor = observer(function ProjectEditor({ project, onCreate
     const created = await projects.create(draft);
     onClose();
     onCreated?.(created);
-  });
-  const save = () => {
-    if (!formState.isSubmitting) notices.watch(submit(), SAVE_FAILED);
-  };
+  }
+  const save = useSubmit(form, store, SAVE_FAILED);
 
   return (
     <FormSheet

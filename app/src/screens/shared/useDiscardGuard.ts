@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { Dialogs } from '../../stores/Dialogs';
 import { useStores } from '../../stores/useStores';
+import { useClosingGuard } from './useClosingGuard';
 import { useNavigator } from './useNavigator';
 
 async function ifDiscarded(dialogs: Dialogs, leave: () => void) {
@@ -24,6 +25,7 @@ export function useDiscardGuard(hasChanges: boolean, leave: () => void): () => v
 export function useUnsavedScreen(hasChanges: boolean) {
   const { dialogs } = useStores();
   const navigator = useNavigator();
+  useClosingGuard(hasChanges);
   usePreventRemove(
     hasChanges,
     ({ data }) => void ifDiscarded(dialogs, () => navigator.dispatch(data.action)),

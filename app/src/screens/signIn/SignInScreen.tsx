@@ -12,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { FormAlert } from '../shared/FormAlert';
 import type { ScreenProps } from '../shared/routes';
+import { useSubmit } from '../shared/useSubmit';
 import { StepFields } from './StepFields';
 import { formSchema, STEPS, type StepName } from './steps';
 
@@ -31,7 +32,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     setStepName(name);
   }
 
-  const send = form.handleSubmit(async (values) => {
+  const submit = useSubmit(form, async (values) => {
     try {
       await step.submit(auth, values);
       if (step.next) goTo(step.next);
@@ -40,9 +41,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       form.setError('root', { message: messageOf(failure) });
     }
   });
-  const submit = () => {
-    if (!isSubmitting) void send();
-  };
 
   return (
     <Screen>

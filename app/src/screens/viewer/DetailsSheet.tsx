@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ComponentRef }
 import { useForm } from 'react-hook-form';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { detailsSchema, detailsText } from '../../domain/details';
+import { detailsSchema, detailsText, type Details } from '../../domain/details';
 import type { MediaItem } from '../../domain/media';
 import type { ItemWindow } from '../../stores/browsing/ItemWindow';
 import { SAVE_FAILED } from '../../stores/messageOf';
@@ -13,8 +13,9 @@ import { Header } from '../../ui/Header';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { Text, textLength } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
-import { useDiscardGuard, useUnsavedScreen } from '../shared/useDiscardGuard';
+import { useDiscardGuard } from '../shared/useDiscardGuard';
 import { useDismiss } from '../shared/useDismiss';
+import { useSubmit } from '../shared/useSubmit';
 import { itemFacts } from './itemFacts';
 import type { Place } from './Place';
 
@@ -23,55 +24,57 @@ interface Props {
   items: ItemWindow;
   place: Place;
   beside: boolean;
-  onUnsaved: (unsaved: boolean) => void;
   onClose: () => void;
 }
 
 /** Docked and not modal, because a receipt has to stay readable while its amount is typed. */
-export function DetailsSheet({ item, items, place, beside, onUnsaved, onClose }: Props) {
+export function DetailsSheet({ item, items, place, beside, onClose }: Props) {
   const { library, locks, notices, ports, settings } = useStores();
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
-  const { control, formState, getValues, handleSubmit, reset, setFocus } = useForm({
+  const form = useForm({
     defaultValues: detailsText(item, settings.currency),
     resolver: valibotResolver(detailsSchema(item, settings.currency, ports.now())),
     reValidateMode: 'onSubmit',
   });
-  const { isDirty } = formState;
+  const { control, getValues, reset, setFocus } = form;
+  const { isDirty } = form.formState;
 
   // The fields stay mounted from item to item, so that the keyboard stays up.
   const fill = useEffectEvent(() => {
     reset(detailsText(item, settings.currency), { keepFieldsRef: true });
-    if (place.draft && place.itemId === item.id)
-      reset(place.draft, { keepFieldsRef: true, keepDefaultValues: true });
+    const draft = place.drafts.get(item.id);
+    place.drafts.delete(item.id);
+    if (draft) reset(draft, { keepFieldsRef: true, keepDefaultValues: true });
     return () => {
-      place.draft = locks.isClosed(item.projectId) ? getValues() : null;
+      if (locks.isClosed(item.projectId)) place.drafts.set(item.id, getValues());
+      else place.setUnsaved(false);
     };
   });
   useLayoutEffect(() => fill(), [item.id]);
 
-  useEffect(() => {
-    onUnsaved(isDirty);
-    return () => onUnsaved(false);
-  }, [isDirty, onUnsaved]);
+  useEffect(() => place.setUnsaved(isDirty), [isDirty, item.id, place]);
   const sheet = useRef<ComponentRef<typeof View>>(null);
   useEffect(() => sheet.current?.focus(), []);
-  useUnsavedScreen(isDirty);
   const dismiss = useDiscardGuard(isDirty, onClose);
   useDismiss(dismiss);
 
-  const submit = handleSubmit(async (details) => {
+  async function store(details: Details) {
+    const typed = getValues();
     // Taken first, since a corrected date changes the order.
-    const next = await items.next();
-    await library.items.annotate(item.id, details);
-    if (next && !next.amount && details.amount && !item.amount) {
-      items.follow(next.id);
-      setFocus('amount');
-    } else {
-      onClose();
-    }
-  });
-  const save = () => notices.watch(submit(), SAVE_FAILED);
+    const next = await items.fetch(items.index + 1);
+    const saving = library.items.annotate(item.id, details);
+    if (!next || next.amount || item.amount || !details.amount) return saving.then(onClose);
+    // Without waiting, or the first digits of the next amount would go into this one.
+    items.follow(next.id);
+    setFocus('amount');
+    saving.catch((failure: unknown) => {
+      place.drafts.set(item.id, typed);
+      items.follow(item.id);
+      notices.fail(failure, SAVE_FAILED);
+    });
+  }
+  const save = useSubmit(form, store, SAVE_FAILED);
   // An iPhone's number pads have no minus for a refund, and no Enter.
   const typing = {
     keyboardType: Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation',

@@ -2,10 +2,11 @@ import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
 import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MediaItem } from '../../domain/media';
+import { useStores } from '../../stores/useStores';
 import { Text } from '../../ui/Text';
 import { overPicture, radius, space } from '../../ui/theme';
 import { describeItem } from '../shared/describeItem';
-import { MediaImage, Picture } from '../shared/MediaImage';
+import { MediaImage } from '../shared/MediaImage';
 import { useMediaUri } from '../shared/useMediaUri';
 
 const MISSING = 'This file is missing from the device. Restoring a backup brings it back.';
@@ -18,6 +19,7 @@ type OnPlayer = (player: VideoPlayer | null) => void;
 
 /** One item, over its thumbnail. A video gets a player only when `onPlayer` is there to take it. */
 export function Slide({ item, onPlayer }: { item: MediaItem; onPlayer?: OnPlayer }) {
+  const { Picture } = useStores().ports;
   const uri = useMediaUri(item, 'shown');
   const [failedUri, setFailedUri] = useState<string | null>();
   const fail = useCallback(() => setFailedUri(uri), [uri]);
@@ -25,7 +27,7 @@ export function Slide({ item, onPlayer }: { item: MediaItem; onPlayer?: OnPlayer
   return (
     <View style={styles.slide}>
       <View accessible role="img" aria-label={describeItem(item)} style={StyleSheet.absoluteFill}>
-        <MediaImage item={item} contentFit="contain" style={StyleSheet.absoluteFill} />
+        <MediaImage item={item} contentFit="contain" />
         {uri && item.kind === 'photo' && (
           <Picture
             testID="media-shown"

@@ -45,9 +45,9 @@ export const Viewer = observer(function Viewer({ load, place, mode }: Props) {
   const pager = useRef<PagerHandle>(null);
   const [player, setPlayer] = useState<VideoPlayer | null>(null);
   const [showing, setShowing] = useState<'controls' | 'picture' | 'details'>(
-    place.draft && mode !== 'visit' ? 'details' : 'controls',
+    place.drafts.has(place.itemId) ? 'details' : 'controls',
   );
-  const [unsaved, setUnsaved] = useState(false);
+  const { unsaved } = place;
 
   const close = () => navigator.goBack();
   useLeaveWhen(items.sequence?.count === 0);
@@ -146,7 +146,6 @@ export const Viewer = observer(function Viewer({ load, place, mode }: Props) {
             items={items}
             place={place}
             beside={beside}
-            onUnsaved={setUnsaved}
             onClose={() => setShowing('controls')}
           />
         )}

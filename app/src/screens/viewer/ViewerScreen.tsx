@@ -4,17 +4,18 @@ import { listSequence, projectSequence } from '../../stores/browsing/Sequence';
 import { useStores } from '../../stores/useStores';
 import { LockGate } from '../shared/LockGate';
 import type { ScreenProps } from '../shared/routes';
+import { useUnsavedScreen } from '../shared/useDiscardGuard';
 import { useLeaveWhen } from '../shared/useLeaveWhen';
-import type { Place } from './Place';
+import { Place } from './Place';
 import { Viewer } from './Viewer';
 
 export const ViewerScreen = observer(function ViewerScreen({ route }: ScreenProps<'Viewer'>) {
   const { items, library, locks } = useStores();
   const { projectId, mediaId, from } = route.params;
-  // Above the gate, so that the place and any unsaved typing outlast a relock.
-  const place = useMemo((): Place => ({ itemId: mediaId, draft: null }), [mediaId]);
-  if (from === 'camera' && locks.isClosed(projectId))
-    return <VisitViewer projectId={projectId} place={place} />;
+  const place = useMemo(() => new Place(mediaId), [mediaId]);
+  useUnsavedScreen(place.unsaved);
+  const [visiting] = useState(() => from === 'camera' && locks.isClosed(projectId));
+  if (visiting) return <VisitViewer projectId={projectId} place={place} />;
 
   const playlist = from === 'playlist' ? items.playlist : null;
   async function load() {

@@ -1,5 +1,5 @@
 import { makeObservable, observableRef, runInAction } from 'mobx';
-import { combineLatest, Observable, tap } from 'rxjs';
+import { combineLatest, distinctUntilChanged, Observable, tap } from 'rxjs';
 import { FREE_ENTITLEMENT } from '../../domain/entitlement';
 import { UserError } from '../../domain/errors';
 import type { Account } from '../../ports/AuthService';
@@ -17,7 +17,10 @@ export class AccountStore {
     const { auth, network } = app.ports;
     this.followed$ = combineLatest({
       current: new Observable((to) => auth.onAuthChange((account) => to.next(account))),
-      isOnline: new Observable((to) => network.onChange((isOnline) => to.next(isOnline))),
+      // Android reports again whenever the signal's strength changes.
+      isOnline: new Observable((to) => network.onChange((isOnline) => to.next(isOnline))).pipe(
+        distinctUntilChanged(),
+      ),
     }).pipe(tap((state) => runInAction(() => Object.assign(this, state))));
   }
 

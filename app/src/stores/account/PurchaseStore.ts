@@ -21,7 +21,10 @@ type Ending = Omit<Setback, 'errand'> | null;
 const UNPAID = {
   cancelled: null,
   declined: { kind: 'refused', message: 'Payment declined' },
-  pending: { kind: 'waiting', message: 'Your payment is pending. Premium starts as soon as it clears.' },
+  pending: {
+    kind: 'waiting',
+    message: 'Your payment is pending. When it clears, open the app within three days to start Premium.',
+  },
 } as const;
 
 const PAID_ALREADY = "You won't be charged twice.";
@@ -73,8 +76,8 @@ export class PurchaseStore {
 
   private async restore(payments: PaymentService | null): Promise<Ending> {
     if (await this.ownsPremium()) return null;
-    await payments?.sync();
-    const payment = await payments?.held();
+    // Syncing asks for the App Store's password, so it comes last.
+    const payment = (await payments?.held()) ?? (await payments?.sync().then(() => payments.held()));
     if (!payment) return { kind: 'refused', message: 'No purchase was found for this account.' };
     await this.plan.redeem(payment);
     return null;

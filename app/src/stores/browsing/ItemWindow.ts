@@ -55,8 +55,8 @@ export class ItemWindow {
     return this.items.get(index);
   }
 
-  async next(): Promise<MediaItem | null | undefined> {
-    const index = this.index + 1;
+  /** Like `at`, but also beyond reach. */
+  async fetch(index: number): Promise<MediaItem | null | undefined> {
     return this.at(index) ?? (await this.sequence?.slice(index, index + 1))?.[0];
   }
 

@@ -39,7 +39,7 @@ export class CaptureStore {
     this.viewfinder = new Viewfinder(app, this.controls);
     this.disk = new DiskWatch(app.ports.files);
     this.clip = new ClipRecorder(app, this.disk, this.viewfinder);
-    this.last = new LastCapture(app.library, this.viewfinder, this);
+    this.last = new LastCapture(app, this.viewfinder, this);
     makeAutoObservable<this, 'app' | 'failure'>(this, {
       app: false,
       failure: observableRef,
@@ -71,6 +71,10 @@ export class CaptureStore {
     if (this.underWay.capturing > 0) return 'capturing';
     if (this.underWay.unsaved > 0) return 'saving';
     return this.failure && this.failure === this.app.notices.current ? 'error' : 'idle';
+  }
+
+  get hasUnsaved(): boolean {
+    return this.underWay.unsaved > 0;
   }
 
   private get summary(): ProjectSummary | undefined {
@@ -173,7 +177,7 @@ export class CaptureStore {
     const { viewfinder } = this;
     const manual = live.settledExposure();
     const ending = await viewfinder.holdingSetup(() => this.clip.record(live.session, staged.filePath));
-    const facts = await inspectClip(this.app.library.intake, staged, viewfinder);
+    const facts = await inspectClip(this.app.library.intake, staged, this.app.presence);
     return { facts: { ...facts, manual: await manual }, remark: judgeClip(facts, { ending, uhd }) };
   }
 

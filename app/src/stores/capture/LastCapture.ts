@@ -1,6 +1,6 @@
 import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
 import type { MediaItem } from '../../domain/media';
-import type { Library } from '../../library/Library';
+import type { Core } from '../createStores';
 import type { Viewfinder } from './Viewfinder';
 
 const THUMBNAIL_MS = 1000;
@@ -13,12 +13,12 @@ export class LastCapture {
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
-    private library: Library,
+    private app: Core,
     private viewfinder: Viewfinder,
     private aim: { project: { id: string } | undefined; coverId: string | undefined },
   ) {
-    makeAutoObservable<this, 'library' | 'aim' | 'visitShots'>(this, {
-      library: false,
+    makeAutoObservable<this, 'app' | 'aim' | 'visitShots'>(this, {
+      app: false,
       aim: false,
       justSaved: observableRef,
       visitShots: observableRef,
@@ -27,7 +27,7 @@ export class LastCapture {
 
   /** Returns a function that stops it. */
   start(): () => void {
-    const changes = this.library.items.changed$.subscribe(() => this.refresh());
+    const changes = this.app.library.items.changed$.subscribe(() => this.refresh());
     const stopFollowing = reaction(
       () => this.viewfinder.visible && this.aim.project?.id,
       () => this.refresh(),
@@ -45,8 +45,10 @@ export class LastCapture {
   }
 
   get thumbnail(): MediaItem | null {
-    const { justSaved, viewfinder, visitShots } = this;
-    return justSaved && viewfinder.phase === 'active' && visitShots.includes(justSaved.id) ? justSaved : null;
+    const { app, justSaved, visitShots } = this;
+    return justSaved && app.presence.phase === 'active' && visitShots.includes(justSaved.id)
+      ? justSaved
+      : null;
   }
 
   show(item: MediaItem) {
@@ -58,6 +60,6 @@ export class LastCapture {
 
   private refresh() {
     const { project } = this.aim;
-    this.visitShots = project && this.viewfinder.visible ? this.library.locks.visitShots(project.id) : [];
+    this.visitShots = project && this.viewfinder.visible ? this.app.library.locks.visitShots(project.id) : [];
   }
 }

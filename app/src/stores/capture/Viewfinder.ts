@@ -1,7 +1,6 @@
 import { computedStruct, makeAutoObservable, observableRef, reaction, runInAction } from 'mobx';
 import type { Orientation } from '../../domain/media';
 import type { CameraProblem, CameraSession, CameraSetup } from '../../ports/Camera';
-import type { AppPhase } from '../../ports/Lifecycle';
 import type { Core } from '../createStores';
 import type { CameraControls } from './CameraControls';
 import { LiveCamera } from './LiveCamera';
@@ -12,7 +11,6 @@ export class Viewfinder {
   problem: CameraProblem | null = null;
   orientation: Orientation = 0;
   aspectRatio = 3 / 4;
-  phase: AppPhase = 'active';
   /** A count, because one Camera screen may come to the front before another has left it. */
   private screensInFront = 0;
   /** Null until the system has answered. */
@@ -33,7 +31,6 @@ export class Viewfinder {
   /** Returns a function that stops it. */
   start(): () => void {
     const stops = [
-      this.app.ports.lifecycle.onChange((phase) => runInAction(() => (this.phase = phase))),
       // Asked at each showing, since the user may have been to the system's settings.
       reaction(
         () => this.visible,
@@ -48,7 +45,7 @@ export class Viewfinder {
   }
 
   get visible(): boolean {
-    return this.screensInFront > 0 && this.phase !== 'background';
+    return this.screensInFront > 0 && this.app.presence.phase !== 'background';
   }
 
   get running(): boolean {

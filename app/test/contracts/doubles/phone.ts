@@ -60,6 +60,11 @@ export function returnToApp() {
   AppState.addEventListener.mock.lastCall[1]('active');
 }
 
+/** As Android does at a change of text size or language, while the app's JavaScript lives on. */
+export function replaceWindow() {
+  Object.assign(phone, { window: {}, shielded: false });
+}
+
 export const nativeTurn = () => new Promise((resolve) => setTimeout(resolve));
 
 export const coded = (code) => Object.assign(new Error(code), { code });

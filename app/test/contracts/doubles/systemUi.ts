@@ -29,8 +29,10 @@ export const localAuthentication = {
 };
 
 export const screenCapture = {
-  preventScreenCaptureAsync: async () => void (phone.shielded = true),
-  allowScreenCaptureAsync: async () => void (phone.shielded = false),
+  async preventScreenCaptureAsync() {
+    if (!phone.shieldAsked) phone.shieldAsked = phone.shielded = true;
+  },
+  allowScreenCaptureAsync: async () => void (phone.shieldAsked = phone.shielded = false),
   enableAppSwitcherProtectionAsync: onlyOn('ios', () => (phone.shielded = true)),
   disableAppSwitcherProtectionAsync: onlyOn('ios', () => (phone.shielded = false)),
 };
@@ -48,6 +50,7 @@ export const shareSheet = {
     const read = () => files.map((file) => ({ name: path.basename(file), bytes: fs.readFileSync(file) }));
     const readAtOnce = phone.ios && read();
     phone.sent.push(() => readAtOnce || read());
+    if (phone.receiverHasOwnResultCode) await new Promise(() => undefined);
     return { success: phone.ios && !phone.dismissesSheet };
   },
 };

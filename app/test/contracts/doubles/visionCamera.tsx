@@ -103,7 +103,9 @@ const session = {
     onSessionConfigSelected({ isPhotoHDREnabled: phone.ios || phone.output.photoHdr });
     return [cameraController(input)];
   },
+  dispose() {},
   async start() {
+    if (!phone.ios && this.window !== phone.window) return;
     const open = () => {
       phone.running = true;
       events.emit('started');
@@ -146,7 +148,7 @@ const cameraFactory = {
     addOnCameraDevicesChangedListener() {},
     getDefaultCamera: (position) => (phone.sides.includes(position) ? cameraDevice(position) : undefined),
   }),
-  createCameraSession: async () => session,
+  createCameraSession: async () => Object.create(session, { window: { value: phone.window } }),
   createPreviewOutput: () => (phone.preview = {}),
   createPhotoOutput,
   createVideoOutput,

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { Platform } from 'react-native';
 import { VisionCamera, type CameraSession as NativeSession } from 'react-native-vision-camera';
 import type { CameraSession, PreviewProps } from '../../../ports/Camera';
 import { connect, type Connection } from './connect';
@@ -27,8 +28,15 @@ export function runCamera(run: Run): Promise<void> {
     const camera = await findCamera(run.setup.facing);
     if (!camera) run.onProblem('missing');
     else if (VisionCamera.cameraPermissionStatus !== 'authorized') run.onProblem('denied');
-    else if (!run.closed.aborted) await keepOpen(camera, run);
+    else if (!run.closed.aborted) await keepOpen(camera, run).finally(releaseSession);
   });
+}
+
+/** On Android a session ends for good with its window, which a change of text size or language replaces. */
+function releaseSession() {
+  if (Platform.OS !== 'android') return;
+  nativeSession?.dispose();
+  nativeSession = undefined;
 }
 
 async function keepOpen(camera: FoundCamera, run: Run) {

@@ -42,7 +42,7 @@ export const Tile = observer(function Tile({ item, left, top, size, selection, o
       onLongPress={() => selection?.toggle(item)}
       style={frame}
     >
-      <MediaImage item={item} style={ticked ? styles.tickedPicture : StyleSheet.absoluteFill} />
+      <MediaImage item={item} style={ticked ? styles.tickedPicture : undefined} />
       {item.note !== '' && <Badge glyph={MessageSquareText} />}
       {item.amount && <Badge text={formatMoney(item.amount)} />}
       {item.durationSec !== null && <Badge glyph={Play} text={formatDuration(item.durationSec)} />}
