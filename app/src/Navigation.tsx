@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CameraScreen } from './screens/camera/CameraScreen';
 import { CompareScreen } from './screens/compare/CompareScreen';
@@ -13,13 +13,12 @@ import { SignInScreen } from './screens/signIn/SignInScreen';
 import { ScreenBoundary } from './screens/trouble/ScreenBoundary';
 import { UpgradeScreen } from './screens/upgrade/UpgradeScreen';
 import { ViewerScreen } from './screens/viewer/ViewerScreen';
+import { loadedOnUse } from './ui/loadedOnUse';
 import { duration } from './ui/motion';
 import { AlwaysDark, useColors, useIsDark } from './ui/theme';
 import { TopLayerHost } from './ui/TopLayer';
 
-const MarkupScreen = lazy(async () => ({
-  default: (await import('./screens/markup/MarkupScreen')).MarkupScreen,
-}));
+const MarkupScreen = loadedOnUse(async () => (await import('./screens/markup/MarkupScreen')).MarkupScreen);
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -54,9 +53,7 @@ const darkOptions = {
 const darkLayout = ({ children }: { children: ReactNode }) => (
   <AlwaysDark>
     <LightStatusBar />
-    <ScreenBoundary>
-      <Suspense>{children}</Suspense>
-    </ScreenBoundary>
+    <ScreenBoundary>{children}</ScreenBoundary>
   </AlwaysDark>
 );
 

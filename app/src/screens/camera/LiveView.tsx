@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MediaItem } from '../../domain/media';
 import type { PreviewProps } from '../../ports/Camera';
@@ -27,6 +27,8 @@ export const LiveView = observer(function LiveView({ overlay }: { overlay: Media
   );
   useEffect(() => () => viewfinder.connect(null), [viewfinder]);
 
+  // Setting them up is slow, so the shutter goes first.
+  const takesGestures = useDeferredValue(viewfinder.live !== null);
   const place = useFramePlace(viewfinder.aspectRatio);
   const { width, height } = place;
   const sizeAsHeld = viewfinder.orientation % 180 ? { width: height, height: width } : { width, height };
@@ -64,7 +66,7 @@ export const LiveView = observer(function LiveView({ overlay }: { overlay: Media
           </Upright>
         </View>
       )}
-      <FocusAndZoom />
+      {takesGestures && <FocusAndZoom />}
     </View>
   );
 });

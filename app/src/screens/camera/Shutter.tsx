@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useStores } from '../../stores/useStores';
 import { haptics } from '../../ui/haptics';
-import { duration, easing } from '../../ui/motion';
+import { duration, useEased } from '../../ui/motion';
 import { Tappable } from '../../ui/Tappable';
 import { overPicture, radius } from '../../ui/theme';
 import { useKey } from '../shared/useKey';
@@ -25,13 +25,11 @@ export const Shutter = observer(function Shutter() {
   }
   useKey(' ', press);
 
-  const shape = useAnimatedStyle(() => {
-    const timing = { duration: duration.fade, easing };
-    return {
-      borderRadius: withTiming(stops ? radius.md : DISC / 2, timing),
-      transform: [{ scale: withTiming(stops ? 0.5 : 1, timing) }],
-    };
-  });
+  const shape = {
+    borderRadius: stops ? radius.md : DISC / 2,
+    transform: [{ scale: stops ? 0.5 : 1 }],
+    ...useEased(['borderRadius', 'transform'], duration.fade),
+  };
 
   return (
     <Tappable

@@ -5,7 +5,7 @@ import type { Files } from '../../../ports/Files';
 import { createDarkroom } from './createDarkroom';
 import { openSession } from './openSession';
 import { CLIP } from './recordClip';
-import { hasFrontCamera, isCameraAllowed, stopTracks, type Devices } from './streams';
+import { isCameraAllowed, stopTracks, type Devices } from './streams';
 import { abilitiesOf } from './trackControls';
 import { withHeadStart } from './withHeadStart';
 
@@ -28,8 +28,9 @@ export function createBrowserCamera(devices: Devices, files: Files): Camera {
   /** Runs the camera in `host` until the signal is aborted. */
   async function run(host: Element, props: PreviewProps, signal: AbortSignal) {
     signal.throwIfAborted();
-    const track = await cameras.open(props.setup.facing);
-    const { session, video, close } = await openSession({ devices, files, darkroom }, track, props.setup);
+    const feed = await cameras.open(props.setup.facing);
+    const { track, video } = feed;
+    const { session, close } = await openSession({ devices, files, darkroom }, feed, props.setup);
     try {
       if (props.setup.facing === 'back') mainAbilities = session.abilities;
       signal.throwIfAborted();
@@ -66,8 +67,7 @@ export function createBrowserCamera(devices: Devices, files: Files): Camera {
 
   const lookAtMainCamera = () =>
     withCamera(async () => {
-      const canSwitch = await hasFrontCamera(devices);
-      const track = await cameras.open('back');
+      const { track, canSwitch } = await cameras.open('back');
       mainAbilities = abilitiesOf(track, canSwitch);
       track.stop();
     });

@@ -3,11 +3,12 @@ import type { ManualExposure } from '../../../domain/media';
 import type { CameraSession, CameraSetup, PhotoRequest } from '../../../ports/Camera';
 import type { Files } from '../../../ports/Files';
 import type { Darkroom } from './createDarkroom';
-import { looksDim, newFrames, playTrack, settle } from './liveVideo';
+import { looksDim, newFrames, settle } from './liveVideo';
 import type { Negative } from './negatives';
 import { recordClip } from './recordClip';
-import { hasFrontCamera, sizeForClips, stopTracks, type Devices } from './streams';
+import { sizeForClips, stopTracks, type Devices } from './streams';
 import { abilitiesOf, trackControls } from './trackControls';
+import type { Feed } from './withHeadStart';
 
 const BRACKET_EV = [-2, 2];
 
@@ -17,32 +18,29 @@ interface Parts {
   darkroom: Darkroom;
 }
 
-async function openStream(devices: Devices, track: MediaStreamTrack, { mode, uhd, audio }: CameraSetup) {
+async function openStream(devices: Devices, { track, video }: Feed, { mode, uhd, audio }: CameraSetup) {
   const stream = new MediaStream([track]);
   try {
-    if (mode === 'video') await sizeForClips(track, uhd);
+    if (mode === 'video') await sizeForClips(track, uhd).then(() => newFrames(video, 1));
     // A microphone that is busy or gone makes a silent clip, not a failed one.
     const sound = audio ? await devices.getUserMedia({ audio }).catch(() => null) : null;
     for (const microphone of sound?.getAudioTracks() ?? []) stream.addTrack(microphone);
-    const [video, canSwitch] = await Promise.all([playTrack(track), hasFrontCamera(devices)]);
-    return { stream, video, abilities: abilitiesOf(track, canSwitch) };
+    return stream;
   } catch (failure) {
     stopTracks(stream);
     throw failure;
   }
 }
 
-export async function openSession(
-  { devices, files, darkroom }: Parts,
-  track: MediaStreamTrack,
-  setup: CameraSetup,
-) {
-  const { stream, video, abilities } = await openStream(devices, track, setup);
+export async function openSession({ devices, files, darkroom }: Parts, feed: Feed, setup: CameraSetup) {
+  const { track, video, canSwitch } = feed;
+  const stream = await openStream(devices, feed, setup);
   const controls = trackControls(track);
   // A flash or a bracket has the camera to itself.
   const inTurn = pLimit(1);
   let exposure: ManualExposure | null = null;
-  darkroom.warm();
+  // Once the preview shows, which starting the workers would hold up.
+  void newFrames(video, 1).then(() => darkroom.warm());
 
   /** The rest of an HDR shot. Where the camera refuses, the middle frame is a photo without them. */
   async function bracket(request: PhotoRequest): Promise<Negative[]> {
@@ -73,7 +71,7 @@ export async function openSession(
   }
 
   const session: CameraSession = {
-    abilities,
+    abilities: abilitiesOf(track, canSwitch),
     takePhoto: (request) =>
       new Promise((resolve, reject) => {
         inTurn(expose, request, (negatives) => resolve(darkroom.develop(negatives, request))).catch(reject);
@@ -97,5 +95,5 @@ export async function openSession(
       stopTracks(stream);
       video.srcObject = null;
     });
-  return { session, video, close };
+  return { session, close };
 }
