@@ -24,6 +24,7 @@ export class Catalog {
   private summaries = new Map<string, ProjectSummary>();
   private staleTotals = new Set<string>();
   private staleSummaries = new Set<string>();
+  private publishedAt = 0;
   private owed = new Set<() => Promise<void>>();
   private turns = pLimit(1);
   private closing = new AbortController();
@@ -87,12 +88,15 @@ export class Catalog {
     this.publishBytes();
   }
 
-  /** Runs a change of rows and files while no other runs. It must not wait for another change. */
-  change<T>(task: () => Promise<T>): Promise<T> {
+  /**
+   * Runs a change of rows and files while no other runs. It must not wait for another change.
+   * If the summaries were published within `restMs`, it leaves publishing to a later change.
+   */
+  change<T>(task: () => Promise<T>, restMs = 0): Promise<T> {
     if (this.signal.aborted) return Promise.reject(new Error('The library is closed'));
     return this.turns(async () => {
       for (const write of this.owed) await bestEffort(this.insistOn(write));
-      return task().finally(() => this.publish());
+      return task().finally(() => this.publish(restMs));
     });
   }
 
@@ -109,7 +113,8 @@ export class Catalog {
     await this.turns(() => undefined);
   }
 
-  private async publish() {
+  private async publish(restMs: number) {
+    if (restMs > 0 && performance.now() - this.publishedAt < restMs) return;
     const itemsChanged = this.staleTotals.size > 0;
     // The change is saved by now, so a failed read must not fail it. The next change reads again.
     if (itemsChanged) await bestEffort(this.readTotals().catch(() => this.readTotals()));
@@ -133,6 +138,7 @@ export class Catalog {
       else this.summaries.delete(id);
     }
     this.staleSummaries.clear();
+    this.publishedAt = performance.now();
     this.summaries$.next([...this.summaries.values()]);
     this.publishBytes();
   }

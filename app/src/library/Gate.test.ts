@@ -51,6 +51,7 @@ const FREE = [
     'intake.stage',
     'intake.inspect',
     'intake.add',
+    'intake.inBulk',
     'intake.discard',
     'intake.known',
     'intake.giveBackDetails',

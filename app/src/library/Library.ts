@@ -115,6 +115,8 @@ export interface Intake {
   inspect(staged: Staged): Promise<Pick<MediaItem, 'width' | 'height' | 'durationSec' | 'resolution'>>;
   /** If this fails, the staged files are deleted. A file at `facts.edited.filePath` is moved in too. */
   add(staged: Staged, facts: MediaFacts): Promise<MediaItem>;
+  /** Lends an intake whose items reach the screens a few times a second, and not one by one. */
+  inBulk<T>(task: (intake: Intake) => Promise<T>): Promise<T>;
   discard(staged: Staged): Promise<void>;
   /** Those of these ids that the library holds, in any project. */
   known(ids: readonly string[]): Promise<Map<string, Known>>;

@@ -252,6 +252,21 @@ describe('deleting', () => {
 });
 
 describe('cost', () => {
+  test('items added in bulk are published together, also when the job fails', async () => {
+    const app = await startLibrary();
+    const { id } = await addProject(app, 'A');
+    const published = jest.fn();
+    app.library.items.changed$.subscribe(published);
+    const clock = jest.spyOn(performance, 'now').mockReturnValue(0);
+    const job = app.library.intake.inBulk(async (intake) => {
+      for (let photo = 0; photo < 3; photo++) await addPhoto({ ...app, library: { intake } }, id);
+      throw new Error('Stopped');
+    });
+    await expect(job.finally(() => clock.mockRestore())).rejects.toThrow('Stopped');
+    expect(published).toHaveBeenCalledTimes(1);
+    expect(current(app.library.projects.all$)).toMatchObject([{ itemCount: 3 }]);
+  });
+
   test('no query scans the items or sorts them', async () => {
     const app = await startLibrary(watchedPorts());
     const { items, intake, projects } = app.library;

@@ -7,10 +7,12 @@ import type { Intake, Known, MediaFacts, Staged } from '../Library';
 import type { Parts } from '../openParts';
 import { derivedPaths, isCapture, stagedFor } from '../paths';
 import { reviveProject } from '../projects/saveProject';
-import { batches, forAll, undoOnFailure } from '../tasks';
+import { batches, bestEffort, forAll, undoOnFailure } from '../tasks';
 import { admit, rowFor, removeStaged } from './admit';
 import { giveBackDetails, giveBackFiles } from './giveBack';
 import { inspect, nullIfUnreadable } from './inspect';
+
+const BULK_REST_MS = 300;
 
 /** Shots pressed within one millisecond each get their own, so that a burst keeps its order. */
 function createShotClock() {
@@ -63,7 +65,14 @@ export function createIntake(parts: Parts): Intake {
     await (sharesFiles ? files.remove(staged.filePath) : removeStaged(parts, staged));
   }
 
-  return {
+  function adder(restMs: number): Intake['add'] {
+    return (staged, facts) => {
+      const add = async () => toItem(await (isCapture(staged) ? addCapture : addCopy)(staged, facts));
+      return catalog.change(() => undoOnFailure(add, () => discard(staged)), restMs);
+    };
+  }
+
+  const intake: Intake = {
     stage({ projectId, format, capturedAt, origin, id = ports.newId() }) {
       const asked = Date.parse(checkedTime(capturedAt));
       const staged = stagedFor({
@@ -81,12 +90,10 @@ export function createIntake(parts: Parts): Intake {
     inspect: (staged) => inspect(parts, staged),
     discard,
 
-    add: (staged, facts) =>
-      catalog.change(() =>
-        undoOnFailure(
-          async () => toItem(await (isCapture(staged) ? addCapture : addCopy)(staged, facts)),
-          () => discard(staged),
-        ),
+    add: adder(0),
+    inBulk: (task) =>
+      task({ ...intake, add: adder(BULK_REST_MS) }).finally(() =>
+        bestEffort(catalog.change(() => Promise.resolve())),
       ),
 
     async known(ids) {
@@ -109,4 +116,5 @@ export function createIntake(parts: Parts): Intake {
         (await catalog.change(() => database.items.ofSize(projectId, sizeBytes))).map(toItem);
     },
   };
+  return intake;
 }

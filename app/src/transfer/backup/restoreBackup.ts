@@ -1,16 +1,14 @@
 import { firstValueFrom } from 'rxjs';
 import { DiskFullError, UnreadableMediaError } from '../../domain/errors';
 import type { Work } from '../../domain/work';
-import { chunksOf } from '../../formats/chunksOf';
-import { nullIfDamaged } from '../../formats/DamagedError';
 import type { Known, Library } from '../../library/Library';
 import type { Ports } from '../../ports/Ports';
 import { inParallel } from '../inParallel';
 import { leavesRoom, shareRoom } from '../room';
-import { sha256Of } from '../sha256Of';
 import type { Manifest } from './format';
-import type { BackedUpItem, Backup, ListedFile } from './readBackup';
+import type { BackedUpItem, Backup } from './readBackup';
 import { Shortfall } from './Shortfall';
+import { unpackItem, type Unpacking } from './unpackItem';
 
 const ITEMS_AT_ONCE = 6;
 
@@ -75,66 +73,23 @@ export async function restoreBackup(
   let bytesDone = 0;
   const advance = (bytes: number) => work.progress((bytesDone += bytes), backup.size);
 
-  /** Leaves nothing at the path unless the checksum is right. */
-  async function extract(file: ListedFile | undefined, path: string): Promise<boolean> {
-    if (!file) return false;
-    const sink = await ports.files.create(path);
-    let isSound = false;
-    try {
-      const sha256 = await sha256Of(ports.cryptography, chunksOf(file, work.signal), (chunk) => {
-        advance(chunk.length);
-        return sink.write(chunk);
-      }).catch(nullIfDamaged);
-      isSound = sha256 === file.sha256;
-      return isSound;
-    } finally {
-      await (isSound ? sink.close() : sink.abort());
+  async function restoreItem({ known, ...item }: BackedUpItem & { known?: Known }, place: Unpacking) {
+    if (known?.hasFile) {
+      advance(sizeOf(item));
+    } else {
+      const { edited } = await withRoom(sizeOf(item), () => unpackItem(place, item));
+      if (item.record.edited && !edited) result.withoutEdit++;
     }
-  }
-
-  async function addItem({ record, files }: BackedUpItem, scratch: string) {
-    const { id, projectId, format, capturedAt, file, thumbnail, edited, ...facts } = record;
-    const staged = library.intake.stage({ id, projectId, format, capturedAt, origin: 'copy' });
-    try {
-      if (!(await extract(files.original, staged.filePath))) throw new UnreadableMediaError();
-      const filePath = `${scratch}/${id}.jpg`;
-      const copy =
-        edited && files.edited && (await extract(files.edited, filePath))
-          ? {
-              width: edited.width,
-              height: edited.height,
-              edit: edited.edit,
-              filePath,
-              sizeBytes: files.edited.size,
-            }
-          : null;
-      // The library makes an edited photo's thumbnail itself, and a missing one when it is first needed.
-      if (!edited) await extract(files.thumbnail, staged.thumbPath);
-      const added = await library.intake.add(staged, { ...facts, edited: copy });
-      if (edited && !added.edited) result.withoutEdit++;
-    } finally {
-      await library.intake.discard(staged);
-    }
-  }
-
-  async function restoreItem({ known, ...item }: BackedUpItem & { known?: Known }, scratch: string) {
-    if (known?.hasFile) advance(sizeOf(item));
-    else await withRoom(sizeOf(item), () => addItem(item, scratch));
     // A row that is younger than the backup's record of it was made again after damage.
     const wasRebuilt = known && known.addedAt > item.record.addedAt;
     if (wasRebuilt) await library.intake.giveBackDetails(item.record);
     return known?.hasFile && !wasRebuilt ? 'alreadyHere' : 'added';
   }
 
-  const isNewInstall = (await firstValueFrom(library.projects.all$)).length === 0;
-  // Before any item, so that each arrives behind its lock.
-  await mergeProjects(library, manifest);
-  if (isNewInstall) await library.settings.update({ ...manifest.settings, lastBackupAt: manifest.createdAt });
-
-  await library.withScratch((scratch) =>
+  const restoreItems = (place: Unpacking) =>
     inParallel(itemsOf(library, backup, work.signal), ITEMS_AT_ONCE, async (item) => {
       try {
-        const outcome = await restoreItem(item, scratch);
+        const outcome = await restoreItem(item, place);
         result[outcome]++;
       } catch (failure) {
         if (failure instanceof UnreadableMediaError) return;
@@ -142,7 +97,15 @@ export async function restoreBackup(
         result.withoutRoom++;
       }
       result.shortfall.found(item.record.projectId);
-    }),
+    });
+
+  const isNewInstall = (await firstValueFrom(library.projects.all$)).length === 0;
+  // Before any item, so that each arrives behind its lock.
+  await mergeProjects(library, manifest);
+  if (isNewInstall) await library.settings.update({ ...manifest.settings, lastBackupAt: manifest.createdAt });
+
+  await library.withScratch((scratch) =>
+    library.intake.inBulk((intake) => restoreItems({ ports, intake, scratch, signal: work.signal, advance })),
   );
   return result;
 }

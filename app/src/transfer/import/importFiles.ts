@@ -24,7 +24,11 @@ interface Target extends Holdings {
 }
 
 /** A file that cannot come in is listed with its reason, and the rest still do. */
-export async function importFiles(target: Target, picked: PickedFile[], work: Work): Promise<ImportResult> {
+export function importFiles(target: Target, picked: PickedFile[], work: Work): Promise<ImportResult> {
+  return target.intake.inBulk((intake) => importEach({ ...target, intake }, picked, work));
+}
+
+async function importEach(target: Target, picked: PickedFile[], work: Work): Promise<ImportResult> {
   const { ports, intake, projectId } = target;
   const unlessDuplicate = createDeduplicator(target, picked, work.signal);
   const withRoom = shareRoom(ports.files);

@@ -1,12 +1,21 @@
 import type { Bytes } from '../../../formats/binary';
 import type { Cryptography } from '../../../ports/Cryptography';
-import { wrap } from '../workers/connect';
+import { transfer, wrap } from '../workers/connect';
+import { workersCopy } from '../workers/copies';
 import { createPool } from '../workers/createPool';
-import type { CryptographyWorker } from './cryptography.worker';
+import type { Chunks, CryptographyWorker } from './cryptography.worker';
 
 const WORKERS = 4;
 
 const spawn = () => new Worker(new URL('./cryptography.worker', window.location.href));
+
+function copiesOf(chunks: Chunks): Chunks {
+  const copies = chunks.map(({ nonce, bytes }) => ({ nonce, bytes: bytes.slice() }));
+  return transfer(
+    copies,
+    copies.map(({ bytes }) => bytes.buffer),
+  );
+}
 
 export function createBrowserCryptography(): Cryptography {
   const run = createPool<CryptographyWorker>(WORKERS, spawn);
@@ -19,10 +28,10 @@ export function createBrowserCryptography(): Cryptography {
       let held: Bytes = new Uint8Array();
       return {
         async update(bytes) {
-          if (held.length > 0) state = await run((worker) => worker.hashMore(state, held));
+          if (held.length > 0) state = await run((worker) => worker.hashMore(state, workersCopy(held)));
           held = bytes;
         },
-        digest: () => run((worker) => worker.hashLast(state, held)),
+        digest: () => run((worker) => worker.hashLast(state, workersCopy(held))),
       };
     },
 
@@ -49,7 +58,7 @@ export function createBrowserCryptography(): Cryptography {
       }
     },
 
-    seal: (key, chunks) => run((worker) => worker.seal(key, chunks)),
-    unseal: (key, chunks) => run((worker) => worker.unseal(key, chunks)),
+    seal: (key, chunks) => run((worker) => worker.seal(key, copiesOf(chunks))),
+    unseal: (key, chunks) => run((worker) => worker.unseal(key, copiesOf(chunks))),
   };
 }

@@ -4,9 +4,9 @@ import { createSHA256, scrypt } from 'hash-wasm';
 import type { Bytes } from '../../../formats/binary';
 import type { Cryptography } from '../../../ports/Cryptography';
 import { expose, transfer } from '../workers/connect';
-import { thenFree } from '../workers/thenFree';
+import { thenFree } from '../workers/copies';
 
-type Chunks = Parameters<Cryptography['seal']>[1];
+export type Chunks = Parameters<Cryptography['seal']>[1];
 
 async function cipher(direction: 'encrypt' | 'decrypt', key: Bytes, chunks: Chunks) {
   const inputs = chunks.map(({ bytes }) => bytes);

@@ -1,5 +1,6 @@
 import type { Files } from '../../../ports/Files';
 import { wrap } from '../workers/connect';
+import { workersCopy } from '../workers/copies';
 import { blobSource } from './blobSource';
 import type { FilesWorker } from './files.worker';
 
@@ -10,7 +11,7 @@ export function createBrowserFiles(): Files {
     async create(path) {
       await worker.begin(path);
       return {
-        write: (bytes) => worker.append(path, bytes),
+        write: (bytes) => worker.append(path, workersCopy(bytes)),
         close: () => worker.end(path),
         abort: () => worker.end(path).finally(() => worker.remove(path)),
       };

@@ -1,6 +1,6 @@
 import type { FolderEntry } from '../../../ports/Files';
 import { expose } from '../workers/connect';
-import { thenFree } from '../workers/thenFree';
+import { thenFree } from '../workers/copies';
 import {
   folderAt,
   handleAt,
