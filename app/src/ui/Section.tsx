@@ -1,7 +1,10 @@
-import { Children, type ReactNode } from 'react';
+import { Children, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
+
+/** More than a screen holds. The rest follow a moment later, so that a long list opens at once. */
+const FIRST_ROWS = 20;
 
 interface Props {
   title?: string;
@@ -13,6 +16,7 @@ interface Props {
 export function Section({ title, footnote, children }: Props) {
   const colors = useColors();
   const divided = { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.line };
+  const rows = Children.toArray(children).slice(0, useDeferredValue(Infinity, FIRST_ROWS));
   return (
     <View style={styles.section}>
       {title && (
@@ -21,7 +25,7 @@ export function Section({ title, footnote, children }: Props) {
         </Text>
       )}
       <View style={[styles.card, { backgroundColor: colors.card }]}>
-        {Children.map(Children.toArray(children), (row, index) => (
+        {Children.map(rows, (row, index) => (
           <View style={index > 0 && divided}>{row}</View>
         ))}
       </View>

@@ -1,11 +1,13 @@
+import { pMapIterable } from 'p-map';
 import { UnreadableMediaError } from '../../domain/errors';
 import { scaleSize } from '../../domain/geometry';
 import { PHOTO_QUALITY, shownFile, type MediaItem } from '../../domain/media';
 import type { Bytes } from '../../formats/binary';
-import { chunksOf } from '../../formats/chunksOf';
+import { CHUNK_SIZE, chunksOf } from '../../formats/chunksOf';
 import { contentOf, type Content } from '../../formats/content';
 import { withCaptureTime } from '../../formats/jpegMetadata';
 import { withoutLocation } from '../../formats/location/withoutLocation';
+import { readAll } from '../../formats/readAll';
 import type { ByteSource } from '../../ports/bytes';
 import { FILE_MISSING, totalBytes, type ExportJob, type Outgoing } from './ExportJob';
 import { paintJpeg } from './paintJpeg';
@@ -13,6 +15,7 @@ import { photoDrawing } from './photoDrawing';
 
 /** Safari's largest canvas. It also bounds what stamping takes of a phone's memory. */
 const MAX_STAMPED_PIXELS = 4096 * 4095;
+const FILES_AHEAD = 3;
 
 async function stampedCopy(job: ExportJob, item: MediaItem): Promise<Content> {
   const shown = shownFile(item);
@@ -48,6 +51,17 @@ async function openIfPresent({ ports: { files } }: ExportJob, path: string): Pro
   }
 }
 
+/** Reads the next few files while this one is being written. A large or missing one is left for its turn. */
+function readingAhead({ ports, outgoing }: ExportJob) {
+  async function read(next: Outgoing) {
+    const { filePath, sizeBytes } = shownFile(next.item);
+    const early =
+      sizeBytes > CHUNK_SIZE ? null : await readAll(ports.files, filePath).then(contentOf, () => null);
+    return { outgoing: next, early };
+  }
+  return pMapIterable(outgoing, read, { concurrency: FILES_AHEAD });
+}
+
 /** Hands over each item as it leaves the app: edited, without a location, and stamped if asked. */
 export async function forEachCopy(
   job: ExportJob,
@@ -63,16 +77,17 @@ export async function forEachCopy(
     }
   }
 
-  for (const outgoing of job.outgoing) {
+  for await (const { outgoing, early } of readingAhead(job)) {
     job.signal.throwIfAborted();
     const { filePath, sizeBytes } = shownFile(outgoing.item);
-    const file = await openIfPresent(job, filePath);
+    const opened = early ? null : await openIfPresent(job, filePath);
+    const file = early ?? opened;
     try {
       const copy = file ? await copyOf(job, outgoing, file) : FILE_MISSING;
       if (typeof copy === 'string') job.leaveOut(outgoing.name, copy);
       else await take(outgoing, counted(copy, sizeBytes));
     } finally {
-      file?.close();
+      opened?.close();
     }
   }
 }
