@@ -12,6 +12,12 @@ test('axe finds no serious fault on any screen, light or dark', async ({ app, pa
   });
 });
 
+test("a field's error comes into view where little room is left", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 260 });
+  await app.press('New project', 'Save');
+  await expect(app.text('Enter a name.')).toBeInViewport({ ratio: 0.9 });
+});
+
 test('the main job can be done by keyboard alone', async ({ app, page }) => {
   async function use(name, key = 'Enter') {
     const control = app.control(name).last();

@@ -23,6 +23,7 @@ test.each([
   ['Options for A', 'Delete project'],
   ['Settings', 'Delete all data'],
   ['Settings', 'Check library'],
+  ['Settings', 'Restore backup'],
   ['Settings', 'Back up', 'Back up'],
 ])('%s, %s has to wait for a move', async (...controls) => {
   const { ports, b } = await launchWithPhotos();

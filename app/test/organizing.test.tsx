@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { filesUnder } from './standIns/nodeFiles';
-import { find, launch, press, type } from './support/launch';
+import { find, launch, pass, press, type } from './support/launch';
 import { gone, names, originals, pictures, TILE } from './support/looking';
 import { addProject, on } from './support/seed';
 import { testPorts } from './support/testPorts';
@@ -112,6 +112,17 @@ test('months are selected in one tap, and a long project loads only what is near
     expect.stringContaining('Apr 2, 2025'),
     expect.stringContaining('Apr 1, 2025'),
   ]);
+});
+
+test('a notice ends on time, though sheets open and close over it', async () => {
+  await launch({ seed: (app) => addProject(app, 'Deck') });
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  await press('Options for Deck', 'Archive');
+  await screen.findByText('Archived Deck');
+  await pass(2000);
+  await press('Sort', 'Cancel');
+  await pass(2000);
+  expect(screen.queryByText('Archived Deck')).toBeNull();
 });
 
 test('an archived project leaves the list and the picker, but is searched and counted', async () => {

@@ -86,12 +86,11 @@ test('a slideshow that has ended plays again from its first photo', async () => 
   await launch({ seed: (app) => addProject(app, 'Site', { photos: 6 }) });
   await press('Site, 6 items', 'All of March 2025');
   await screen.findByText('6 selected');
-  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
   await press('More', 'Play');
   await screen.findByText('1 of 6');
   for (let slide = 0; slide < 6; slide++) await pass(1200);
   await screen.findByText('6 of 6');
-  jest.useRealTimers();
   await press('Play slideshow');
   await screen.findByText('1 of 6');
 });

@@ -57,6 +57,10 @@ export interface MediaItem extends Size {
   edited: EditedCopy | null;
 }
 
+/** A row that is younger than a backup's record of the same item was made again, from its file alone. */
+export const wasRebuilt = (row: { addedAt: string }, record: { addedAt: string }) =>
+  row.addedAt > record.addedAt;
+
 /** Items of one project. */
 export interface Selection {
   projectId: string;

@@ -26,7 +26,7 @@ test.each([
   ['Fr.20.50', 'CHF', 2050, 'CHF'],
   ['kr.100', 'DKK', 10000, 'DKK'],
   ['$.50', 'USD', 50, 'USD'],
-  ['USD.50', 'USD', 50, 'USD'],
+  ['usd .50', 'USD', 50, 'USD'],
   ['₹1,23,456.50', 'INR', 12345650, 'INR'],
   ['1,234,567', 'USD', 123456700, 'USD'],
   ['¥1,234', 'JPY', 1234, 'JPY'],
@@ -46,6 +46,8 @@ test.each([
 test.each([
   ['1.234', 'The “.” in 1.234 could mark thousands or decimals. Type 1234 or 1.23.'],
   ['1,234', 'The “,” in 1,234 could mark thousands or decimals. Type 1234 or 1.23.'],
+  ['INR.500/-', 'The “.” after the currency could mark decimals.'],
+  ['usd.50', 'The “.” after the currency could mark decimals.'],
   ['12.3456', 'USD has only 2 decimals.'],
   ['12.5 JPY', 'JPY has no decimals.'],
   ['12 kr', '“kr” does not name one currency'],

@@ -6,8 +6,8 @@ import { plainTyping } from './typedText';
 /** Keeps a sum of amounts exact. */
 const MAX_DIGITS = 12;
 
-/** The dot in "Rs.500" ends the abbreviation. After a symbol or a code, as in "$.50", it marks decimals. */
-const SIGN = String.raw`(?:\p{L}{1,3}\.(?= )|(?![A-Z]{3})\p{L}{1,3}\.|[\p{L}\p{Sc}]{1,3})`;
+/** The dot in "Rs.500" ends the abbreviation. After a symbol, as in "$.50", it marks decimals. */
+const SIGN = String.raw`(?:\p{L}{3}\.(?= )|\p{L}{1,2}\.|[\p{L}\p{Sc}]{1,3})`;
 const AMOUNT = new RegExp(
   String.raw`^([-+]?) ?(${SIGN})? ?(-?) ?([.,]?\d(?:[\d.,'’ ]*\d)?)(?:[.,]-{0,2}|/-)?(-?) ?(${SIGN})?\.?$`,
   'u',
@@ -34,6 +34,8 @@ export function parseAmount(typed: string, home: string): Money | null {
   const [, lead, before, middle, number, trail, after] = AMOUNT.exec(text) ?? [];
   const minuses = [lead, middle, trail].filter((part) => part === '-').length;
   if (!number || minuses > 1) throw unreadable();
+  if (/\p{L}{3}\.\d/u.test(text))
+    throw new UserError('The “.” after the currency could mark decimals. Remove it, or put a 0 before it.');
 
   const sign = after ?? before;
   const currency = sign ? currencyOfSign(sign.replace('.', ''), home) : home;

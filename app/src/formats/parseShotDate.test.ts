@@ -19,6 +19,8 @@ test.each([
   ['2021-03-04 45.99 Hardware.jpg', local(12)],
   ['2021-03-04 9.75 Lunch.jpg', local(12)],
   ['2021-03-04_987654.jpg', local(12)],
+  ['Unit 4-12_2021-03-04.jpg', local(12)],
+  ['cam_01_02_2021-03-04.jpg', local(12)],
   ['Screenshot 2021-03-04 at 3.06.07\u202fPM.png', local(15, 6, 7)],
   ['Screenshot 2021-03-04 at 12.06.07 AM.png', local(0, 6, 7)],
 ])('%s is read', (text, time) => expect(parseShotDate(text)).toBe(time));
@@ -31,6 +33,8 @@ test.each([
   '2021:02:30 10:00:00',
   'IMG_2021.jpg',
   'Scan 14-03-2021_10-06-07.png',
+  'Scan 14-Mar-2021_10-06-07.png',
+  'Scan_14_03_2021_10_06_07.png',
   'order 2021030412.jpg',
   '120210304.jpg',
 ])('"%s" is no date', (text) => expect(parseShotDate(text)).toBeNull());

@@ -1,9 +1,9 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
-/** Year first. After a day and a month, as in "14-03-2025_10-06", what follows the year is a time. */
+/** Year first, with one kind of mark. After a day and a month, as in "14_03_2025_10_06", a time follows the year. */
 const DAY =
-  /(?<!\d)((?:18|19|20)\d\d)(?:(?<!(?<!\d)(?:\d\d?[./_-]){2}\d{4})[:./_-] ?(\d\d?)[:./_-] ?(\d\d?)|(\d\d)(\d\d))/;
+  /(?<!\d)((?:18|19|20)\d\d)(?:([:./_-])(?<!(?<!\d)\d\d?\2\d\d?\2\d{4}.) ?(\d\d?)\2 ?(\d\d?)|(\d\d)(\d\d))/;
 const TIME =
   /^(?:[\sT:_-]*|\sat\s)(?:([01]?\d|2[0-4])[:._-] ?([0-5]?\d)(?:[:._-] ?([0-5]?\d))?(?!\d)|([01]\d|2[0-4])([0-5]\d)([0-5]\d))/;
 const ENDING = /^(\.\d+)?\s*([ap]m\b)?\s*(Z|[+-](?:0\d|1[0-4]):?[0-5]\d$)?/i;
@@ -28,7 +28,7 @@ export function parseShotDate(text: string): string | null {
   const [, fraction = '', half, offset = ''] = (time && ENDING.exec(after(rest, time).trimEnd())) ?? [];
   // Some Android cameras call the hour after midnight 24.
   const hours = half || hour === 24 ? (hour % 12) + (half?.toLowerCase() === 'pm' ? 12 : 0) : hour;
-  const clock = `${day.slice(1).filter(Boolean).map(pad).join('-')}T${[hours, minute, second].map(pad).join(':')}`;
+  const clock = `${[day[1], ...day.slice(3)].filter(Boolean).map(pad).join('-')}T${[hours, minute, second].map(pad).join(':')}`;
   const date = parseISO(clock + fraction + offset.toUpperCase());
   return isValid(date) && !UNSET.test(clock) ? date.toISOString() : null;
 }

@@ -24,7 +24,7 @@ export class Catalog {
   private summaries = new Map<string, ProjectSummary>();
   private staleTotals = new Set<string>();
   private staleSummaries = new Set<string>();
-  private publishedAt = 0;
+  private delayed: ReturnType<typeof setTimeout> | undefined;
   private owed = new Set<() => Promise<void>>();
   private turns = pLimit(1);
   private closing = new AbortController();
@@ -90,14 +90,19 @@ export class Catalog {
 
   /**
    * Runs a change of rows and files while no other runs. It must not wait for another change.
-   * If the summaries were published within `restMs`, it leaves publishing to a later change.
+   * With `delayMs`, it is published that much later, together with any that follow it.
    */
-  change<T>(task: () => Promise<T>, restMs = 0): Promise<T> {
+  change<T>(task: () => Promise<T>, delayMs = 0): Promise<T> {
     if (this.signal.aborted) return Promise.reject(new Error('The library is closed'));
     return this.turns(async () => {
       for (const write of this.owed) await bestEffort(this.insistOn(write));
-      return task().finally(() => this.publish(restMs));
+      return task().finally(() => (delayMs > 0 ? this.publishIn(delayMs) : this.publish()));
     });
+  }
+
+  /** Publishes what has been delayed. */
+  catchUp(): Promise<void> {
+    return bestEffort(this.change(() => Promise.resolve()));
   }
 
   /** Inside a change: makes a write that, for as long as it fails, is tried again before each later change. */
@@ -113,8 +118,13 @@ export class Catalog {
     await this.turns(() => undefined);
   }
 
-  private async publish(restMs: number) {
-    if (restMs > 0 && performance.now() - this.publishedAt < restMs) return;
+  private publishIn(delayMs: number) {
+    this.delayed ??= setTimeout(() => void this.catchUp(), delayMs);
+  }
+
+  private async publish() {
+    clearTimeout(this.delayed);
+    this.delayed = undefined;
     const itemsChanged = this.staleTotals.size > 0;
     // The change is saved by now, so a failed read must not fail it. The next change reads again.
     if (itemsChanged) await bestEffort(this.readTotals().catch(() => this.readTotals()));
@@ -138,7 +148,6 @@ export class Catalog {
       else this.summaries.delete(id);
     }
     this.staleSummaries.clear();
-    this.publishedAt = performance.now();
     this.summaries$.next([...this.summaries.values()]);
     this.publishBytes();
   }

@@ -90,7 +90,7 @@ export type Staged = Pick<MediaItem, 'id' | 'projectId' | 'kind' | 'filePath' | 
 export type MediaFacts = Pick<MediaItem, 'width' | 'height'> &
   Partial<Omit<MediaItem, keyof Staged | 'sizeBytes'>>;
 
-export interface Known extends Pick<MediaItem, 'addedAt'> {
+export interface Known extends Pick<MediaItem, 'addedAt' | 'sizeBytes'> {
   /** Its original is there, at the size that the row gives. */
   hasFile: boolean;
 }

@@ -255,16 +255,18 @@ describe('cost', () => {
   test('items added in bulk are published together, also when the job fails', async () => {
     const app = await startLibrary();
     const { id } = await addProject(app, 'A');
-    const published = jest.fn();
-    app.library.items.changed$.subscribe(published);
-    const clock = jest.spyOn(performance, 'now').mockReturnValue(0);
+    const published = [];
+    app.library.projects.all$.subscribe(([{ itemCount }]) => published.push(itemCount));
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
     const job = app.library.intake.inBulk(async (intake) => {
-      for (let photo = 0; photo < 3; photo++) await addPhoto({ ...app, library: { intake } }, id);
+      for (const waitMs of [0, 0, 1000, 0, 0]) {
+        await addPhoto({ ...app, library: { intake } }, id);
+        await jest.advanceTimersByTimeAsync(waitMs);
+      }
       throw new Error('Stopped');
     });
-    await expect(job.finally(() => clock.mockRestore())).rejects.toThrow('Stopped');
-    expect(published).toHaveBeenCalledTimes(1);
-    expect(current(app.library.projects.all$)).toMatchObject([{ itemCount: 3 }]);
+    await expect(job.finally(() => jest.useRealTimers())).rejects.toThrow('Stopped');
+    expect(published).toEqual([0, 3, 5]);
   });
 
   test('no query scans the items or sorts them', async () => {

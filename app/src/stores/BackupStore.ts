@@ -71,7 +71,7 @@ export class BackupStore {
 
   /** Opens the system's picker. */
   restore() {
-    this.app.notices.watch(this.restorePicked(), RESTORE_FAILED);
+    if (!this.app.jobs.askToWait()) this.app.notices.watch(this.restorePicked(), RESTORE_FAILED);
   }
 
   private async follow(writing: Promise<string[]>, lastBackupAt: string) {

@@ -36,7 +36,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.hair,
-    paddingHorizontal: 6,
     borderRadius: radius.md,
   },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScroll } from './FormScroll';
 import { measure, space } from './theme';
 
 /** A scrolling column of readable width that stays usable with the keyboard open. */
@@ -9,13 +10,13 @@ export function FormPage({ children }: { children: ReactNode }) {
   return (
     // iOS insets the scroll view itself, which is also right inside a page sheet.
     <KeyboardAvoidingView enabled={Platform.OS === 'android'} behavior="padding" style={styles.page}>
-      <ScrollView
+      <FormScroll
         automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
+
         contentContainerStyle={[styles.column, { paddingBottom: bottom + space.xl }]}
       >
         {children}
-      </ScrollView>
+      </FormScroll>
     </KeyboardAvoidingView>
   );
 }

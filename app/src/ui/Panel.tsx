@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScroll } from './FormScroll';
 import { ModalLayer } from './ModalLayer';
 import { duration, easing } from './motion';
 import { Text } from './Text';
@@ -61,12 +62,12 @@ export function Panel({ title, onClose, actions, centered, maxWidth, above, chil
               rising,
             ]}
           >
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <FormScroll contentContainerStyle={styles.content}>
               <Text role="heading" aria-level={2} variant="title" maxScale={1.5}>
                 {title}
               </Text>
               {children}
-            </ScrollView>
+            </FormScroll>
             {actions}
           </Animated.View>
         </View>

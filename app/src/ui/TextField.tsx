@@ -8,6 +8,7 @@ import {
   type ComponentRef,
 } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { useReveal } from './FormScroll';
 import { MAX_TEXT_SCALE, Text, textStyle } from './Text';
 import { measure, radius, space, useColors, useIsDark } from './theme';
 
@@ -30,11 +31,17 @@ export function TextField({ ref, label, hint, error, autoFocus, onBlur, style, .
   const colors = useColors();
   const isDark = useIsDark();
   const [focused, setFocused] = useState(false);
+  const field = useRef<ComponentRef<typeof View>>(null);
+  const reveal = useReveal();
+  useEffect(() => {
+    if (error && focused && field.current) reveal?.(field.current);
+  }, [error, focused, reveal]);
+
   const messageId = useId();
   const message = error ?? hint;
   const edge = error ? colors.danger : focused ? colors.link : colors.outline;
   return (
-    <View style={styles.field}>
+    <View ref={field} collapsable={false} style={styles.field}>
       <Text variant="label" tone="secondary" aria-hidden>
         {label}
       </Text>

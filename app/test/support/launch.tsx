@@ -28,7 +28,9 @@ export async function quit() {
   await waitFor(() => expect(openConnections).toBe(0));
 }
 
-afterEach(() => {
+afterEach(async () => {
+  // RxDB would wait for ever on a fake timer that was dropped.
+  if ('clock' in setTimeout) await pass(100);
   jest.useRealTimers();
   jest.restoreAllMocks();
   return quit();

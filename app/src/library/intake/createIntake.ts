@@ -7,12 +7,12 @@ import type { Intake, Known, MediaFacts, Staged } from '../Library';
 import type { Parts } from '../openParts';
 import { derivedPaths, isCapture, stagedFor } from '../paths';
 import { reviveProject } from '../projects/saveProject';
-import { batches, bestEffort, forAll, undoOnFailure } from '../tasks';
+import { batches, forAll, undoOnFailure } from '../tasks';
 import { admit, rowFor, removeStaged } from './admit';
 import { giveBackDetails, giveBackFiles } from './giveBack';
 import { inspect, nullIfUnreadable } from './inspect';
 
-const BULK_REST_MS = 300;
+const BULK_DELAY_MS = 300;
 
 /** Shots pressed within one millisecond each get their own, so that a burst keeps its order. */
 function createShotClock() {
@@ -39,7 +39,7 @@ export function createIntake(parts: Parts): Intake {
     const [existing] = await settledRows(parts, [staged.id]);
     if (!existing) return addNew(staged, facts);
     const item = await rowFor(parts, staged, facts);
-    await giveBackFiles(parts, existing, staged, facts);
+    await giveBackFiles(parts, existing, staged, item);
     return item;
   }
 
@@ -65,10 +65,10 @@ export function createIntake(parts: Parts): Intake {
     await (sharesFiles ? files.remove(staged.filePath) : removeStaged(parts, staged));
   }
 
-  function adder(restMs: number): Intake['add'] {
+  function adder(delayMs: number): Intake['add'] {
     return (staged, facts) => {
       const add = async () => toItem(await (isCapture(staged) ? addCapture : addCopy)(staged, facts));
-      return catalog.change(() => undoOnFailure(add, () => discard(staged)), restMs);
+      return catalog.change(() => undoOnFailure(add, () => discard(staged)), delayMs);
     };
   }
 
@@ -91,17 +91,14 @@ export function createIntake(parts: Parts): Intake {
     discard,
 
     add: adder(0),
-    inBulk: (task) =>
-      task({ ...intake, add: adder(BULK_REST_MS) }).finally(() =>
-        bestEffort(catalog.change(() => Promise.resolve())),
-      ),
+    inBulk: (task) => task({ ...intake, add: adder(BULK_DELAY_MS) }).finally(() => catalog.catchUp()),
 
     async known(ids) {
       const known = new Map<string, Known>();
       for (const batch of batches(ids)) {
         await catalog.change(async () =>
           forAll(await settledRows(parts, batch), async ({ id, filePath, sizeBytes, addedAt }) => {
-            known.set(id, { addedAt, hasFile: (await files.size(filePath)) === sizeBytes });
+            known.set(id, { addedAt, sizeBytes, hasFile: (await files.size(filePath)) === sizeBytes });
           }),
         );
       }

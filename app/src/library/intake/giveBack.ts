@@ -1,11 +1,12 @@
 // What a backup can do for an item that the library already has.
 import { editDrawing } from '../../domain/editDrawing';
 import { UnreadableMediaError } from '../../domain/errors';
+import { wasRebuilt, type MediaItem } from '../../domain/media';
 import type { ItemRow } from '../database/schemas';
 import { checkedDetails, checkedTime } from '../items/newItem';
 import { saveEdit } from '../items/saveEdit';
 import { requireItem } from '../jobs/settle';
-import type { MediaFacts, Remembered, Staged } from '../Library';
+import type { Remembered, Staged } from '../Library';
 import type { Parts } from '../openParts';
 import { nullIfUnreadable } from './inspect';
 
@@ -19,12 +20,16 @@ async function mend({ files }: Parts, held: { filePath: string; sizeBytes: numbe
   return isBetter || size === held.sizeBytes;
 }
 
-/** The row keeps all that it says. It runs inside a change of the catalog. */
-export async function giveBackFiles(parts: Parts, row: ItemRow, staged: Staged, { edited }: MediaFacts) {
+/** It runs inside a change of the catalog. */
+export async function giveBackFiles(parts: Parts, row: ItemRow, staged: Staged, offered: MediaItem) {
+  const { edited, sizeBytes, durationSec } = offered;
+  // A row that was made again from a cut-short file has that file's measures.
+  const measures = wasRebuilt(row, offered) && sizeBytes > row.sizeBytes ? { sizeBytes, durationSec } : null;
+  if (measures) await parts.database.items.update([row], () => measures);
   if (edited && row.edited?.sizeBytes === edited.sizeBytes) await mend(parts, row.edited, edited.filePath);
   // The staged thumbnail is of the original, which an edited item does not show.
   if (row.edited || row.thumbPath !== staged.thumbPath) await parts.files.remove(staged.thumbPath);
-  if (!(await mend(parts, row, staged.filePath))) throw new UnreadableMediaError();
+  if (!(await mend(parts, { ...row, ...measures }, staged.filePath))) throw new UnreadableMediaError();
 }
 
 /** Whatever the user has entered since the row was made again stays. */

@@ -27,8 +27,8 @@ export const LiveView = observer(function LiveView({ overlay }: { overlay: Media
   );
   useEffect(() => () => viewfinder.connect(null), [viewfinder]);
 
-  // Setting them up is slow, so the shutter goes first.
-  const takesGestures = useDeferredValue(viewfinder.live !== null);
+  // Setting them up is slow, so the preview goes first.
+  const takesGestures = useDeferredValue(true, false);
   const place = useFramePlace(viewfinder.aspectRatio);
   const { width, height } = place;
   const sizeAsHeld = viewfinder.orientation % 180 ? { width: height, height: width } : { width, height };

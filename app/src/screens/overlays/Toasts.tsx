@@ -1,39 +1,25 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { Notice } from '../../stores/Notices';
 import { useStores } from '../../stores/useStores';
-import { haptics } from '../../ui/haptics';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { measure, radius, space, useColors } from '../../ui/theme';
 
 const BELOW_HEADER = 64;
 
-const readingTime = ({ message }: Notice) => 2500 + message.length * 50;
-
 export const Toasts = observer(function Toasts() {
-  const { notices, presence } = useStores();
-  // A notice about a clip that the background cut off has to be there when the user returns.
-  const inFront = presence.phase === 'active';
+  const { notices } = useStores();
   const { top } = useSafeAreaInsets();
   const notice = notices.current;
 
   useEffect(() => {
-    if (!notice) return;
-    Toast.show({ type: 'notice', autoHide: false, swipeable: false });
-    AccessibilityInfo.announceForAccessibility(notice.message);
-    if (notice.kind === 'error') haptics.error();
+    if (notice) Toast.show({ type: 'notice', autoHide: false, swipeable: false });
   }, [notice]);
-
-  useEffect(() => {
-    if (!notice || !inFront) return;
-    const timer = setTimeout(() => notices.dismiss(notice), readingTime(notice));
-    return () => clearTimeout(timer);
-  }, [inFront, notices, notice]);
 
   if (!notice) return null;
   return (

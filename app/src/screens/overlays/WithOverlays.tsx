@@ -10,19 +10,22 @@ import { useClosingGuard } from '../shared/useClosingGuard';
 import { DialogView } from './DialogView';
 import { JobCards } from './JobCards';
 import { Toasts } from './Toasts';
+import { useNoticeClock } from './useNoticeClock';
 
 export const WithOverlays = observer(function WithOverlays({ children }: { children: ReactNode }) {
   return (
     <TopLayer content={<Overlays />} systemUiShown={useStores().locks.systemUiShown}>
       {children}
-      <WorkGuard />
+      <Watcher />
     </TopLayer>
   );
 });
 
-const WorkGuard = observer(function WorkGuard() {
+/** Apart, so that what it follows redraws nothing. */
+const Watcher = observer(function Watcher() {
   const { capture, jobs } = useStores();
   useClosingGuard(capture.hasUnsaved || jobs.running.length > 0);
+  useNoticeClock();
   return null;
 });
 

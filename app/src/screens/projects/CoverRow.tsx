@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MediaItem } from '../../domain/media';
 import { Icon, type Glyph } from '../../ui/Icon';
 import { Tappable, type TappableProps } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
 import { MediaImage } from '../shared/MediaImage';
+
+/** Beside the cover on a small phone, any larger would break a word of ten letters. */
+const NARROW_TITLE_SCALE = 1.6;
+const NARROW_BELOW = 360;
 
 interface Props extends Pick<TappableProps, 'onPress' | 'onLongPress'> {
   cover: MediaItem | null;
@@ -18,6 +22,7 @@ interface Props extends Pick<TappableProps, 'onPress' | 'onLongPress'> {
 
 export function CoverRow({ cover, glyph, badge, title, facts, ...props }: Props) {
   const colors = useColors();
+  const isNarrow = useWindowDimensions().width < NARROW_BELOW;
   return (
     <Tappable label={[title, ...facts].join(', ')} style={styles.row} {...props}>
       <View style={[styles.cover, { backgroundColor: colors.card }]}>
@@ -26,7 +31,12 @@ export function CoverRow({ cover, glyph, badge, title, facts, ...props }: Props)
       <View style={styles.words}>
         <View style={styles.titleLine}>
           {badge}
-          <Text variant="heading" numberOfLines={4} style={styles.title}>
+          <Text
+            variant="heading"
+            numberOfLines={4}
+            maxScale={isNarrow ? NARROW_TITLE_SCALE : undefined}
+            style={styles.title}
+          >
             {title}
           </Text>
         </View>
@@ -45,9 +55,9 @@ const styles = StyleSheet.create({
     minHeight: 80,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.lg,
+    gap: space.md,
     paddingLeft: space.lg,
-    paddingRight: space.sm,
+    paddingRight: space.xs,
     paddingVertical: space.sm,
   },
   cover: {

@@ -20,7 +20,7 @@ export const CurrencySheet = observer(function CurrencySheet({ onClose }: { onCl
     <Sheet title="Currency" onClose={onClose}>
       <TextField
         label="Currency code"
-        placeholder="Three letters, such as CHF"
+        placeholder="Such as CHF"
         error={codes.length === 0 ? 'No currency has this code.' : undefined}
         autoCapitalize="characters"
         autoComplete="off"

@@ -1,7 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ComponentRef } from 'react';
 import { useForm } from 'react-hook-form';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { detailsSchema, detailsText, type Details } from '../../domain/details';
 import type { MediaItem } from '../../domain/media';
@@ -9,6 +9,7 @@ import type { ItemWindow } from '../../stores/browsing/ItemWindow';
 import { SAVE_FAILED } from '../../stores/messageOf';
 import { useStores } from '../../stores/useStores';
 import { FormField } from '../../ui/FormField';
+import { FormScroll } from '../../ui/FormScroll';
 import { Header } from '../../ui/Header';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { Text, textLength } from '../../ui/Text';
@@ -69,6 +70,7 @@ export function DetailsSheet({ item, items, place, beside, onClose }: Props) {
     items.follow(next.id);
     setFocus('amount');
     saving.catch((failure: unknown) => {
+      if (sheet.current && place.unsaved) place.drafts.set(place.itemId, getValues());
       place.drafts.set(item.id, typed);
       items.follow(item.id);
       notices.fail(failure, SAVE_FAILED);
@@ -98,10 +100,7 @@ export function DetailsSheet({ item, items, place, beside, onClose }: Props) {
       <Header exit="Cancel" title="Details" onExit={dismiss}>
         <HeaderButton label="Save" onPress={save} />
       </Header>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.form, { paddingBottom: bottom + space.lg }]}
-      >
+      <FormScroll contentContainerStyle={[styles.form, { paddingBottom: bottom + space.lg }]}>
         <View style={styles.pair}>
           <View style={styles.half}>
             <FormField
@@ -128,7 +127,7 @@ export function DetailsSheet({ item, items, place, beside, onClose }: Props) {
         <Text variant="caption" tone="secondary" digits>
           {itemFacts(item).join('\n')}
         </Text>
-      </ScrollView>
+      </FormScroll>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { addEverything, backUp, contentsOf, newInstall, restore } from '../../../test/support/backups';
-import { addProject } from '../../../test/support/seed';
+import { addProject, addVideo, clip } from '../../../test/support/seed';
 
 const loseDatabase = (app) => app.restart(() => fs.rmSync(app.at('SQLite'), { recursive: true }));
 
@@ -56,6 +56,20 @@ test('a file that was cut short is replaced, unless the backup holds it cut shor
   expect(app.read(filePath)).toHaveLength(200);
   expect(await restore(app, sound)).toMatchObject({ added: 1, lost: [] });
   expect(app.read(filePath)).toEqual(whole);
+});
+
+test('a clip that was cut short along with the database comes back whole', async () => {
+  const app = await newInstall();
+  const bytes = await clip({ seconds: 5, fragmented: true });
+  const { id, filePath } = await addVideo(app, (await addProject(app, 'Site')).id, { bytes });
+  const tar = await backUp(app);
+  fs.truncateSync(app.at(filePath), Math.round(bytes.length * 0.6));
+  await loseDatabase(app);
+  expect((await app.library.items.get(id)).durationSec).toBeLessThan(4);
+
+  await restore(app, tar);
+  expect(await app.library.items.get(id)).toMatchObject({ durationSec: 5, sizeBytes: bytes.length });
+  expect(app.read(filePath).equals(bytes)).toBe(true);
 });
 
 test('an edited copy that was already unreadable when backed up does not cost the original', async () => {

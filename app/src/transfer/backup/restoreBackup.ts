@@ -1,5 +1,6 @@
 import { firstValueFrom } from 'rxjs';
 import { DiskFullError, UnreadableMediaError } from '../../domain/errors';
+import { wasRebuilt } from '../../domain/media';
 import type { Work } from '../../domain/work';
 import type { Known, Library } from '../../library/Library';
 import type { Ports } from '../../ports/Ports';
@@ -29,10 +30,16 @@ export interface RestoreResult {
 const sizeOf = ({ files }: BackedUpItem) =>
   Object.values(files).reduce((sum, file) => sum + (file?.size ?? 0), 0);
 
+function withNeeds(item: BackedUpItem, known: Known | undefined) {
+  const needsDetails = known !== undefined && wasRebuilt(known, item.record);
+  const isShort = needsDetails && known.sizeBytes < (item.files.original?.size ?? 0);
+  return { ...item, needsDetails, needsFiles: !known?.hasFile || isShort };
+}
+
 async function* itemsOf({ intake }: Library, backup: Backup, signal: AbortSignal) {
   for await (const items of backup.items(signal)) {
     const known = await intake.known(items.map(({ record }) => record.id));
-    for (const item of items) yield { ...item, known: known.get(item.record.id) };
+    for (const item of items) yield withNeeds(item, known.get(item.record.id));
   }
 }
 
@@ -46,7 +53,7 @@ export async function fits(
   if (leavesRoom(free, backup.size)) return true;
   let needed = 0;
   for await (const item of itemsOf(library, backup, signal)) {
-    if (!item.known?.hasFile && !leavesRoom(free, (needed += sizeOf(item)))) return false;
+    if (item.needsFiles && !leavesRoom(free, (needed += sizeOf(item)))) return false;
   }
   return true;
 }
@@ -73,17 +80,15 @@ export async function restoreBackup(
   let bytesDone = 0;
   const advance = (bytes: number) => work.progress((bytesDone += bytes), backup.size);
 
-  async function restoreItem({ known, ...item }: BackedUpItem & { known?: Known }, place: Unpacking) {
-    if (known?.hasFile) {
+  async function restoreItem(item: ReturnType<typeof withNeeds>, place: Unpacking) {
+    if (!item.needsFiles) {
       advance(sizeOf(item));
     } else {
       const { edited } = await withRoom(sizeOf(item), () => unpackItem(place, item));
       if (item.record.edited && !edited) result.withoutEdit++;
     }
-    // A row that is younger than the backup's record of it was made again after damage.
-    const wasRebuilt = known && known.addedAt > item.record.addedAt;
-    if (wasRebuilt) await library.intake.giveBackDetails(item.record);
-    return known?.hasFile && !wasRebuilt ? 'alreadyHere' : 'added';
+    if (item.needsDetails) await library.intake.giveBackDetails(item.record);
+    return item.needsFiles || item.needsDetails ? 'added' : 'alreadyHere';
   }
 
   const restoreItems = (place: Unpacking) =>

@@ -16,8 +16,9 @@ export async function playTrack(track: MediaStreamTrack): Promise<HTMLVideoEleme
   video.style.cssText = 'width: 100%; height: 100%; object-fit: contain';
   // Leaving the page pauses it, while a shot under way may still need frames.
   video.onpause = () => track.readyState === 'live' && video.play().catch(() => undefined);
-  // It can count as playing a moment before it has a frame to give.
-  await Promise.all([video.play(), newFrames(video, 1)]);
+  // It can count as playing before it has a frame to give, and it never does if none comes.
+  const framed = newFrames(video, 1);
+  await Promise.race([framed, video.play().then(() => framed)]);
   return video;
 }
 

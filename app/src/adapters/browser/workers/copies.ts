@@ -8,18 +8,19 @@ export function workersCopy(bytes: Bytes): Bytes {
   return transfer(copy, [copy.buffer]);
 }
 
-/** What is sent here is dropped. After `ArrayBuffer.transfer(0)`, Chromium would hold it for as long as its message. */
-const { port1: nowhere, port2 } = new MessageChannel();
-port2.close();
+/** Sends them to a port that closes. After `ArrayBuffer.transfer(0)`, Chromium would keep them with their message. */
+function free(buffers: ArrayBuffer[]) {
+  const { port1, port2 } = new MessageChannel();
+  port1.postMessage(null, buffers);
+  port2.close();
+  port1.close();
+}
 
 /** In the worker: frees the copies as soon as the task is done. */
 export async function thenFree<T>(copies: Bytes[], task: () => T | Promise<T>): Promise<T> {
   try {
     return await task();
   } finally {
-    nowhere.postMessage(
-      null,
-      copies.map(({ buffer }) => buffer),
-    );
+    free(copies.map(({ buffer }) => buffer));
   }
 }
