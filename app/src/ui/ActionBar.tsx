@@ -24,5 +24,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: space.sm,
   },
-  action: { flex: 1 },
+  action: { flex: 1, paddingHorizontal: 0 },
 });

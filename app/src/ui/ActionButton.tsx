@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.hair,
+    paddingHorizontal: space.xs,
     borderRadius: radius.md,
   },
 });

@@ -8,7 +8,7 @@ import { radius, space, useColors } from '../../ui/theme';
 import { MediaImage } from '../shared/MediaImage';
 
 /** Beside the cover on a small phone, any larger would break a word of ten letters. */
-const NARROW_TITLE_SCALE = 1.6;
+const NARROW_TEXT_SCALE = 1.6;
 const NARROW_BELOW = 360;
 
 interface Props extends Pick<TappableProps, 'onPress' | 'onLongPress'> {
@@ -22,7 +22,7 @@ interface Props extends Pick<TappableProps, 'onPress' | 'onLongPress'> {
 
 export function CoverRow({ cover, glyph, badge, title, facts, ...props }: Props) {
   const colors = useColors();
-  const isNarrow = useWindowDimensions().width < NARROW_BELOW;
+  const maxScale = useWindowDimensions().width < NARROW_BELOW ? NARROW_TEXT_SCALE : undefined;
   return (
     <Tappable label={[title, ...facts].join(', ')} style={styles.row} {...props}>
       <View style={[styles.cover, { backgroundColor: colors.card }]}>
@@ -31,16 +31,11 @@ export function CoverRow({ cover, glyph, badge, title, facts, ...props }: Props)
       <View style={styles.words}>
         <View style={styles.titleLine}>
           {badge}
-          <Text
-            variant="heading"
-            numberOfLines={4}
-            maxScale={isNarrow ? NARROW_TITLE_SCALE : undefined}
-            style={styles.title}
-          >
+          <Text variant="heading" numberOfLines={4} maxScale={maxScale} style={styles.title}>
             {title}
           </Text>
         </View>
-        <Text variant="secondary" tone="secondary" digits numberOfLines={2}>
+        <Text variant="secondary" tone="secondary" digits numberOfLines={2} maxScale={maxScale}>
           {facts.join(' · ')}
         </Text>
       </View>

@@ -53,7 +53,7 @@ export function createAppStore(bundleId: string, root: X509Certificate): Store {
       if (!isPremium(transaction)) throw invalidPayment(new Error('It is for another app or product'));
       const purchase = purchaseOf(transaction);
       const refunded = transaction.revocationDate !== undefined;
-      // This makes up for a notification that never arrived.
+      // This makes up for a refund's reversal whose notification never arrived.
       const report = { ...purchase, refunded, reportedAt: new Date(transaction.signedDate) };
       return { ...purchase, orderId: transaction.appAccountToken, report };
     },
