@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { Text } from './Text';
+import { Text, textLength } from './Text';
 import { radius, space, useColors } from './theme';
 
 interface Props {
@@ -34,6 +34,6 @@ export function EmptyState({ glyph, title, message, children }: Props) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xl },
   badge: { padding: space.xl, marginBottom: space.sm, borderRadius: radius.pill },
-  column: { width: '100%', maxWidth: 360 },
-  actions: { width: '100%', maxWidth: 260, gap: space.sm, marginTop: space.lg },
+  column: { width: '100%', maxWidth: textLength(360) },
+  actions: { width: '100%', maxWidth: textLength(260), gap: space.sm, marginTop: space.lg },
 });
