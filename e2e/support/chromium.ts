@@ -28,5 +28,7 @@ const QUIET = [
 ];
 
 export function chromiumOptions(extraArguments: string[] = []) {
-  return { executablePath: findChromium(), args: [...QUIET, ...extraArguments] };
+  // Without a UTF-8 locale, Chromium drops a download's name if it is not ASCII.
+  const env = { ...process.env, LC_ALL: 'C.UTF-8' };
+  return { executablePath: findChromium(), args: [...QUIET, ...extraArguments], env };
 }
