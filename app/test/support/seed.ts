@@ -75,3 +75,21 @@ export async function addProject(app, name, { photos = 0, locked = false } = {})
 
 /** The facts of a photo that was shot at this local time. */
 export const on = (...time) => ({ capturedAt: new Date(...time).toISOString() });
+
+/** Quicker than `addProject` for many, as it makes no thumbnails. */
+export async function addBurst(
+  { library, ports },
+  projectId,
+  count,
+  capturedAt = '2025-03-10T09:00:00.000Z',
+) {
+  const bytes = await jpeg();
+  const shots = Array.from({ length: count }, () =>
+    library.intake.stage({ projectId, format: 'jpg', capturedAt, origin: 'capture' }),
+  );
+  for (const staged of shots.toReversed()) {
+    await ports.files.write(staged.filePath, bytes);
+    await library.intake.add(staged, { width: 60, height: 80 });
+  }
+  return shots.map(({ id }) => id).reverse();
+}
