@@ -54,7 +54,7 @@ export const routes = {
   signOut: {
     method: 'POST',
     path: '/account/sign-out',
-    summary: 'End this session',
+    summary: 'Sign this device out',
     signedIn: true,
     reply: nothing,
   },

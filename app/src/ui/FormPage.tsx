@@ -12,7 +12,6 @@ export function FormPage({ children }: { children: ReactNode }) {
     <KeyboardAvoidingView enabled={Platform.OS === 'android'} behavior="padding" style={styles.page}>
       <FormScroll
         automaticallyAdjustKeyboardInsets
-
         contentContainerStyle={[styles.column, { paddingBottom: bottom + space.xl }]}
       >
         {children}
