@@ -61,6 +61,12 @@ export interface MediaItem extends Size {
 export const wasRebuilt = (row: { addedAt: string }, record: { addedAt: string }) =>
   row.addedAt > record.addedAt;
 
+type Measured = Pick<MediaItem, 'addedAt' | 'sizeBytes'>;
+
+/** Such a row has the measures of its cut-short file, so nothing in the library shows the loss. */
+export const wasRebuiltShort = (row: Measured, record: Measured) =>
+  wasRebuilt(row, record) && row.sizeBytes < record.sizeBytes;
+
 /** Items of one project. */
 export interface Selection {
   projectId: string;

@@ -1,10 +1,9 @@
 // What a backup can do for an item that the library already has.
-import { editDrawing } from '../../domain/editDrawing';
 import { UnreadableMediaError } from '../../domain/errors';
-import { wasRebuilt, type MediaItem } from '../../domain/media';
+import { wasRebuiltShort, type MediaItem } from '../../domain/media';
 import type { ItemRow } from '../database/schemas';
 import { checkedDetails, checkedTime } from '../items/newItem';
-import { saveEdit } from '../items/saveEdit';
+import { paintAgain } from '../items/saveEdit';
 import { requireItem } from '../jobs/settle';
 import type { Remembered, Staged } from '../Library';
 import type { Parts } from '../openParts';
@@ -23,8 +22,7 @@ async function mend({ files }: Parts, held: { filePath: string; sizeBytes: numbe
 /** It runs inside a change of the catalog. */
 export async function giveBackFiles(parts: Parts, row: ItemRow, staged: Staged, offered: MediaItem) {
   const { edited, sizeBytes, durationSec } = offered;
-  // A row that was made again from a cut-short file has that file's measures.
-  const measures = wasRebuilt(row, offered) && sizeBytes > row.sizeBytes ? { sizeBytes, durationSec } : null;
+  const measures = wasRebuiltShort(row, offered) ? { sizeBytes, durationSec } : null;
   if (measures) await parts.database.items.update([row], () => measures);
   if (edited && row.edited?.sizeBytes === edited.sizeBytes) await mend(parts, row.edited, edited.filePath);
   // The staged thumbnail is of the original, which an edited item does not show.
@@ -34,13 +32,10 @@ export async function giveBackFiles(parts: Parts, row: ItemRow, staged: Staged, 
 
 /** Whatever the user has entered since the row was made again stays. */
 export async function giveBackDetails(parts: Parts, earlier: Remembered) {
-  const { catalog, database, ports } = parts;
+  const { catalog, database } = parts;
   const { id, orientation, hdr, manual, edited } = earlier;
   const item = await catalog.change(() => requireItem(parts, id));
-  if (edited && !item.edited) {
-    const drawing = editDrawing(item, edited.edit, ports.images.measureText);
-    await saveEdit(parts, item, { edit: edited.edit, drawing }).catch(nullIfUnreadable);
-  }
+  if (edited && !item.edited) await paintAgain(parts, item, edited.edit).catch(nullIfUnreadable);
   // Last, because the earlier `addedAt` is what marks this as done.
   await catalog.change(async () =>
     database.items.update(await database.items.byIds([id]), (row) => ({

@@ -1,4 +1,6 @@
 import type { Drawing } from '../../domain/drawing';
+import type { Edit } from '../../domain/edit';
+import { editDrawing } from '../../domain/editDrawing';
 import { PHOTO_QUALITY } from '../../domain/media';
 import type { ItemRow } from '../database/schemas';
 import { requireItem, settle } from '../jobs/settle';
@@ -13,6 +15,11 @@ function from(path: string, drawing: Drawing): Drawing {
     ...drawing,
     layers: drawing.layers.map((layer) => (layer.kind === 'picture' ? { ...layer, path } : layer)),
   };
+}
+
+/** For an edit whose picture was lost. */
+export function paintAgain(parts: Parts, item: ItemRow, edit: Edit): Promise<void> {
+  return saveEdit(parts, item, { edit, drawing: editDrawing(item, edit, parts.ports.images.measureText) });
 }
 
 export async function saveEdit(

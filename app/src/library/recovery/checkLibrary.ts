@@ -1,9 +1,8 @@
-import { editDrawing } from '../../domain/editDrawing';
 import type { Work } from '../../domain/work';
 import { isDamaged } from '../database/openDatabase';
 import type { ItemRow } from '../database/schemas';
 import { remakeThumbnail } from '../items/remakeThumbnail';
-import { saveEdit } from '../items/saveEdit';
+import { paintAgain } from '../items/saveEdit';
 import type { Journal } from '../jobs/Journal';
 import { pathsOf } from '../jobs/removeItems';
 import { settledRows } from '../jobs/settle';
@@ -55,7 +54,7 @@ export async function checkLibrary(parts: Parts, journal: Journal, work: Work): 
 }
 
 async function checkItems(parts: Parts, ids: string[], findings: Findings, signal: AbortSignal) {
-  const { ports, catalog } = parts;
+  const { catalog } = parts;
   const compared = await catalog.change(async () =>
     forAll(
       await settledRows(parts, ids),
@@ -66,13 +65,7 @@ async function checkItems(parts: Parts, ids: string[], findings: Findings, signa
     compared,
     async ({ row, fault }) => {
       signal.throwIfAborted();
-      if (fault === 'edit' && row.edited) {
-        const { edit } = row.edited;
-        await saveEdit(parts, row, {
-          edit,
-          drawing: editDrawing(row, edit, (text) => ports.images.measureText(text)),
-        });
-      }
+      if (fault === 'edit' && row.edited) await paintAgain(parts, row, row.edited.edit);
       const isHopeless = fault === 'thumbnail' && !(await remakeThumbnail(parts, row));
       if (fault) findings.note(isHopeless ? 'changed' : fault, catalog.find(row.projectId));
     },

@@ -1,6 +1,6 @@
 import { firstValueFrom } from 'rxjs';
 import { DiskFullError, UnreadableMediaError } from '../../domain/errors';
-import { wasRebuilt } from '../../domain/media';
+import { wasRebuilt, wasRebuiltShort } from '../../domain/media';
 import type { Work } from '../../domain/work';
 import type { Known, Library } from '../../library/Library';
 import type { Ports } from '../../ports/Ports';
@@ -31,9 +31,12 @@ const sizeOf = ({ files }: BackedUpItem) =>
   Object.values(files).reduce((sum, file) => sum + (file?.size ?? 0), 0);
 
 function withNeeds(item: BackedUpItem, known: Known | undefined) {
-  const needsDetails = known !== undefined && wasRebuilt(known, item.record);
-  const isShort = needsDetails && known.sizeBytes < (item.files.original?.size ?? 0);
-  return { ...item, needsDetails, needsFiles: !known?.hasFile || isShort };
+  const offered = { addedAt: item.record.addedAt, sizeBytes: item.files.original?.size ?? 0 };
+  return {
+    ...item,
+    needsDetails: known !== undefined && wasRebuilt(known, offered),
+    needsFiles: !known?.hasFile || wasRebuiltShort(known, offered),
+  };
 }
 
 async function* itemsOf({ intake }: Library, backup: Backup, signal: AbortSignal) {
